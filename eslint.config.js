@@ -1,0 +1,89 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const app = 'apps/mobile/src';
+const tests = ['**/*.test.{ts,tsx}', '**/test/**'];
+
+const forbidImports = (files, group, message) => ({
+  files,
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+const missingOnHermes = 'Hermes lacks this, so it crashes on a phone.';
+const hermesGaps = [
+  ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+].map((gap) => ({ ...gap, message: missingOnHermes }));
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{ios,android}/', 'test-results/']),
+  expo,
+  {
+    settings: { react: { version: '19.2' } },
+    // tsc resolves every import already, and these rules parse each dependency again.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  { files: ['apps/mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: [`${app}/**`, 'packages/*/src/**'],
+    ignores: tests,
+    rules: { 'no-restricted-properties': ['error', ...hermesGaps] },
+  },
+  forbidImports(
+    [`${app}/app/**`],
+    ['@/db', '@/platform', '../*'],
+    'A route only renders a feature.',
+  ),
+  forbidImports([`${app}/features/**`], ['@/app', '**/app/*'], 'Features do not import routes.'),
+  forbidImports(
+    [`${app}/{components,theme,db,platform}/**`],
+    ['@/app', '@/features', '**/app/*', '**/features/*'],
+    'Imports point from routes to features to shared layers.',
+  ),
+  forbidImports(
+    ['packages/*/src/**'],
+    ['@/*', '@recovery/api', '@recovery/cli', '@recovery/mobile', 'react', 'react-native', 'expo*'],
+    'Packages do not depend on the apps.',
+  ),
+  {
+    files: ['packages/core/src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^[^.]', message: 'Core has no dependencies.' }] },
+      ],
+      'no-restricted-globals': [
+        'error',
+        { name: 'Intl', message: 'Core works from a table of offsets.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: 'The clock is passed in.',
+        },
+      ],
+    },
+  },
+]);

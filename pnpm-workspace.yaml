@@ -1,0 +1,4 @@
+packages: [apps/*, packages/*]
+nodeLinker: hoisted
+verifyDepsBeforeRun: install
+ignoredBuiltDependencies: [esbuild, '@shopify/react-native-skia', unrs-resolver]

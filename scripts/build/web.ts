@@ -1,0 +1,16 @@
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+
+export async function buildWeb(): Promise<void> {
+  const expo = createRequire(resolve('apps/mobile/package.json')).resolve('expo/bin/cli');
+  execFileSync(
+    process.execPath,
+    [expo, 'export', '-p', 'web', '--output-dir', resolve('dist/web')],
+    {
+      cwd: 'apps/mobile',
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    },
+  );
+}
