@@ -1,0 +1,211 @@
+import type { HrvMethod, SleepStage, WorkoutCategory } from '../records/records';
+import type { Span } from '../time/units';
+import type { NightCorrection } from './member';
+
+/** Measured nights and nights estimated from time in bed are never pooled. */
+export type NightKind = 'measured' | 'estimated';
+
+export type SeriesWindow =
+  /** From bedtime to an hour after wake; for resting heart rate, the night's lowest quarter. */
+  | 'overnight'
+  /** The 24 hours up to three hours after wake. */
+  | 'allDay'
+  /** The source's own figure for the day. */
+  | 'reported'
+  /** The source's figure for the day before, as it rewrites today's all day. */
+  | 'previousDay'
+  | NightKind
+  | 'lastThreeDays'
+  | 'calmMinutes';
+
+/** One way of measuring a metric. */
+export interface Series {
+  window: SeriesWindow;
+  /** Absent where all sources contribute. */
+  source?: string;
+  method?: HrvMethod;
+}
+
+/** A day's value against its series' baseline over the 30 days ending with that day. */
+export interface Comparison extends Series {
+  today: number;
+  /** The median. */
+  usual: number;
+  z: number;
+  status: 'usual' | 'above' | 'below';
+  /** The MAD used in z, after any floor. */
+  mad: number;
+  floored: boolean;
+  /** Values within this distance of `usual` count as usual. */
+  spread: number;
+  lowest: number;
+  highest: number;
+  validDays: number;
+}
+
+export type RecoveryInput = 'hrv' | 'rhr' | 'sleep' | 'load';
+
+/** 50 plus the points of all parts is the recovery score. */
+export interface RecoveryPart {
+  input: RecoveryInput | 'limit';
+  points: number;
+}
+
+export interface StageSpan extends Span {
+  stage: SleepStage;
+}
+
+/** One source's account of a sleep. Durations are whole minutes. */
+export interface SleepSummary {
+  source: string;
+  kind: NightKind;
+  bedtime: number;
+  wake: number;
+  asleep: number;
+  inBed: number;
+  staged: boolean;
+}
+
+export interface Night extends SleepSummary {
+  /** Deep, REM, light and unstaged add up to `asleep` on a measured night. */
+  deep: number;
+  rem: number;
+  light: number;
+  unstaged: number;
+  awake: number;
+  /** From 0 to 1; null when estimated from time in bed. */
+  efficiency: number | null;
+  stages: StageSpan[];
+}
+
+export interface DebtNight {
+  date: string;
+  /** Null when the night is missing. */
+  asleep: number | null;
+  kind: NightKind | null;
+  usual: number | null;
+  shortfall: number;
+  napMin: number;
+}
+
+export interface ScoredWorkout extends Span {
+  id: string;
+  activity: string;
+  category: WorkoutCategory;
+  source: string;
+  /** The duration without pauses. */
+  minutes: number;
+  zoneMinutes: number[];
+  /** How many of the zone minutes had no heart rate. */
+  estimatedMinutes: number;
+  avgHr: number | null;
+  load: number;
+  strainAdded: number;
+  fromWatch: boolean;
+}
+
+/** One of the day's hours so far. */
+export interface ScoredHour {
+  start: number;
+  /** Waking minutes outside workouts, and the end of the last of them. */
+  wakingMinutes: number;
+  wakingEnd: number;
+  activity: number;
+  /** From the hour's calm minutes. */
+  hr: number | null;
+  hrv: number | null;
+  stress: number | null;
+}
+
+/** The usual calm hour of the 30 days before. */
+export interface HourlyBaseline {
+  usual: number;
+  mad: number;
+  floored: boolean;
+  spread: number;
+  lowest: number;
+  highest: number;
+  hours: number;
+}
+
+export type ReserveCause = 'workout' | 'activity' | 'stress' | 'night' | 'nap' | 'recovery';
+
+export interface ReserveEvent {
+  kind: 'sleep' | 'recovery' | 'strain' | 'stress';
+  cause: ReserveCause;
+  /** The place of its workout, nap or hour in the day's list of those. */
+  index: number;
+  time: number;
+  delta: number;
+  /** The rounded level after it. */
+  level: number;
+  estimated: boolean;
+}
+
+/** The day's last reading of a vital that is shown without scoring. */
+export interface LastReading {
+  value: number;
+  time: number;
+  source: string;
+}
+
+export type OptionalVital = 'bp_sys' | 'bp_dia' | 'glucose' | 'cycle';
+
+/** A day's scores, with all that explains them. Plain JSON. */
+export interface DayScore extends Span {
+  date: string;
+  /** A day without records can still have inputs, but has no reserve. */
+  hasRecords: boolean;
+
+  recovery: number | null;
+  /** Empty when there is no recovery. */
+  recoveryParts: RecoveryPart[];
+  calibrating: boolean;
+  validDays: number;
+  inputs: Record<RecoveryInput, Comparison | null>;
+
+  load: number;
+  workoutLoad: number;
+  activityLoad: number;
+  usualLoad: number;
+  /** Whether the day has enough data to enter the load history. */
+  counts: boolean;
+  historyDays: number;
+  strain: number;
+  strainCalibrating: boolean;
+  /** The default band when there is no recovery. */
+  strainTargetLow: number;
+  strainTargetHigh: number;
+  maxHeartRate: number;
+  workouts: ScoredWorkout[];
+
+  stress: number | null;
+  stressBaseline: { hr: HourlyBaseline | null; hrv: HourlyBaseline | null };
+  hours: ScoredHour[];
+
+  /** After "I was awake", a night of no length at the day's start. */
+  sleep: Night | null;
+  /** Every source's uncorrected account of the night, the one that the rules take first. */
+  sleepOffers: SleepSummary[];
+  correction: NightCorrection | null;
+  usualSleepMin: number | null;
+  naps: SleepSummary[];
+  napMin: number;
+  sleepDebtMin: number;
+  /** The seven days ending with this one, oldest first. */
+  debtNights: DebtNight[];
+  bedtimeConsistency: number | null;
+
+  reserveOpen: number | null;
+  /** Whether the day opens at 50 because neither day before it has a night. */
+  reserveRestarted: boolean;
+  reserve: number | null;
+  reserveEvents: ReserveEvent[];
+
+  vitals: Record<'resp' | 'spo2' | 'daytimeHr', Comparison | null>;
+  lastReadings: Partial<Record<OptionalVital, LastReading>>;
+  /** Each hour's largest source, summed; null without a step sample. */
+  steps: number | null;
+  /** Whether heart rate, which only a wearable gives, came in the 30 days ending with this one. */
+  hasWatch: boolean;
+}

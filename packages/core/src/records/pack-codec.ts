@@ -1,0 +1,74 @@
+import { sum } from '../maths/numbers';
+import { DAY } from '../time/units';
+import { type DayPack, dayPack, type SampleRun } from './day-pack';
+import type { SampleKind } from './records';
+
+/** A pack as it is stored. Released databases hold this format, so it changes only by migration. */
+export interface StoredPack {
+  utcDay: number;
+  /** JSON: sleep, workouts and the layout of `readings`. */
+  header: string;
+  /** Each run's little-endian columns in turn: starts, then lengths if any, then values. */
+  readings: Uint8Array;
+}
+
+interface RunLayout extends SampleKind {
+  count: number;
+  /** Whether any sample ends after it starts. */
+  spans: boolean;
+  /** Whether every value fits a byte, as heart rate does. */
+  bytes: boolean;
+}
+
+type Header = Pick<DayPack, 'sleep' | 'workouts'> & { runs: RunLayout[] };
+
+export function encodePack({ utcDay, runs, sleep, workouts }: DayPack): StoredPack {
+  const columns: (Uint8Array | Uint32Array | Float64Array)[] = [];
+  const layouts = runs.map(({ starts, ends, values, ...kind }): RunLayout => {
+    const count = starts.length;
+    const offsets = new Uint32Array(count);
+    const lengths = new Uint32Array(count);
+    let spans = false;
+    let bytes = true;
+    for (let at = 0; at < count; at++) {
+      offsets[at] = starts[at]! - utcDay * DAY;
+      lengths[at] = ends[at]! - starts[at]!;
+      spans ||= lengths[at]! > 0;
+      bytes &&= (values[at]! & 255) === values[at];
+    }
+    columns.push(offsets, ...(spans ? [lengths] : []), bytes ? new Uint8Array(values) : values);
+    return { ...kind, count, spans, bytes };
+  });
+
+  const readings = new Uint8Array(sum(columns.map((column) => column.byteLength)));
+  let position = 0;
+  for (const { buffer, byteOffset, byteLength } of columns) {
+    readings.set(new Uint8Array(buffer, byteOffset, byteLength), position);
+    position += byteLength;
+  }
+  const header: Header = { runs: layouts, sleep, workouts };
+  return { utcDay, header: JSON.stringify(header), readings };
+}
+
+export function decodePack({ utcDay, header, readings }: StoredPack): DayPack {
+  const { runs: layouts, sleep, workouts } = JSON.parse(header) as Header;
+  let position = 0;
+  // The copy aligns each column for its wider view.
+  const take = (length: number): ArrayBuffer => {
+    if (position + length > readings.length) throw new Error('A stored day of records is cut off.');
+    return new Uint8Array(readings.subarray(position, (position += length))).buffer;
+  };
+
+  const runs = layouts.map(({ count, spans, bytes, ...kind }): SampleRun => {
+    const starts = new Float64Array(new Uint32Array(take(count * 4)));
+    for (let at = 0; at < count; at++) starts[at]! += utcDay * DAY;
+    const ends = spans
+      ? new Float64Array(new Uint32Array(take(count * 4))).map((span, at) => starts[at]! + span)
+      : starts;
+    const values = bytes
+      ? new Float64Array(new Uint8Array(take(count)))
+      : new Float64Array(take(count * 8));
+    return { ...kind, starts, ends, values };
+  });
+  return dayPack(utcDay, { runs, sleep, workouts });
+}

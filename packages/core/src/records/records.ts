@@ -1,0 +1,66 @@
+import type { Span } from '../time/units';
+
+/** The one unit in which each type is stored. */
+export const SAMPLE_UNITS = {
+  hrv: 'ms',
+  rhr: 'bpm',
+  resp: 'breaths/min',
+  spo2: '%',
+  hr: 'bpm',
+  steps: 'count',
+  bp_sys: 'mmHg',
+  bp_dia: 'mmHg',
+  glucose: 'mg/dL',
+  cycle: 'count',
+} as const;
+
+export type SampleType = keyof typeof SAMPLE_UNITS;
+export const SAMPLE_TYPES = Object.keys(SAMPLE_UNITS) as SampleType[];
+
+/** The values of a `cycle` sample are indexes into this list. */
+export const CYCLE_FLOWS = ['none', 'light', 'medium', 'heavy', 'unspecified'] as const;
+
+export const HRV_METHODS = ['sdnn', 'rmssd'] as const;
+export type HrvMethod = (typeof HRV_METHODS)[number];
+
+/** Where records overlap, the stage earlier in this list counts. */
+export const SLEEP_STAGES = ['awake', 'deep', 'rem', 'light', 'asleep', 'inBed'] as const;
+export type SleepStage = (typeof SLEEP_STAGES)[number];
+
+export const WORKOUT_CATEGORIES = ['endurance', 'strength', 'mobility'] as const;
+export type WorkoutCategory = (typeof WORKOUT_CATEGORIES)[number];
+
+/** What was measured, by what and how. */
+export interface SampleKind {
+  type: SampleType;
+  source: string;
+  /** HRV only; SDNN when absent. */
+  method?: HrvMethod;
+  /** Resting heart rate only: its source rewrites it all day. */
+  provisional?: boolean;
+}
+
+export interface Sample extends SampleKind, Span {
+  value: number;
+}
+
+export interface SleepRecord extends Span {
+  stage: SleepStage;
+  source: string;
+}
+
+export interface WorkoutRecord extends Span {
+  activity: string;
+  category: WorkoutCategory;
+  source: string;
+  /** The duration without pauses. */
+  activeMinutes?: number;
+  /** Minutes in zones 1 to 5, as recorded by our watch app. */
+  zoneMinutes?: number[];
+}
+
+export interface HealthRecords {
+  samples: Sample[];
+  sleep: SleepRecord[];
+  workouts: WorkoutRecord[];
+}

@@ -1,0 +1,60 @@
+import { firstWhere } from '../maths/search';
+import { DAY, HOUR, MINUTE, minuteOf, MINUTES_PER_DAY, type Span, utcDayOf } from './units';
+
+/** From this instant the member's clock is `offset` minutes ahead of UTC. */
+export interface OffsetChange {
+  from: number;
+  offset: number;
+}
+
+/** No zone is this far ahead of UTC. */
+const FURTHEST_AHEAD = 24 * HOUR;
+
+/** The member's days, from a table of offsets, oldest first. The first covers all earlier time. */
+export class Calendar {
+  private readonly changes: readonly OffsetChange[];
+
+  constructor(changes: readonly OffsetChange[]) {
+    this.changes = changes.length > 0 ? changes : [{ from: 0, offset: 0 }];
+  }
+
+  offsetAt(instant: number): number {
+    return this.changes[this.indexAt(instant)]!.offset;
+  }
+
+  /** Minutes since midnight on the member's clock. */
+  clockMinute(instant: number): number {
+    const local = minuteOf(instant) + this.offsetAt(instant);
+    return local - Math.floor(local / MINUTES_PER_DAY) * MINUTES_PER_DAY;
+  }
+
+  /** The first instant whose local date is this day or later. */
+  dayStart(day: number): number {
+    return this.instantAt(day, 0);
+  }
+
+  /** The first instant at which the clock shows this minute of this day, or any later time. */
+  instantAt(day: number, clockMinute: number): number {
+    const local = day * DAY + clockMinute * MINUTE;
+    for (let index = this.indexAt(local - FURTHEST_AHEAD); ; index++) {
+      const { from, offset } = this.changes[index]!;
+      const instant = Math.max(local - offset * MINUTE, index === 0 ? -Infinity : from);
+      if (instant < (this.changes[index + 1]?.from ?? Infinity)) return instant;
+    }
+  }
+
+  daySpan(day: number): Span {
+    return { start: this.dayStart(day), end: this.dayStart(day + 1) };
+  }
+
+  /** Flying west can turn the clock back into a date that has ended; the day does not go back. */
+  dayOf(instant: number): number {
+    let day = utcDayOf(instant + this.offsetAt(instant) * MINUTE);
+    while (this.dayStart(day + 1) <= instant) day++;
+    return day;
+  }
+
+  private indexAt(instant: number): number {
+    return Math.max(0, firstWhere(this.changes, (change) => change.from > instant) - 1);
+  }
+}
