@@ -1,3 +1,9 @@
+export {
+  type FactorComparison,
+  type FactorInsight,
+  factorInsights,
+  INSIGHT_GROUP_DAYS,
+} from './insights/factor-insights';
 export { groupBy } from './maths/group';
 export { clamp, mean, median, round, sum } from './maths/numbers';
 export * from './model/day-digest';
