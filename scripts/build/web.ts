@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
+import { precompress } from './precompress';
 
 export async function buildWeb(): Promise<void> {
   const expo = createRequire(resolve('apps/mobile/package.json')).resolve('expo/bin/cli');
@@ -13,4 +14,5 @@ export async function buildWeb(): Promise<void> {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
     },
   );
+  await precompress('dist/web');
 }

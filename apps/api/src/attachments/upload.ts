@@ -1,0 +1,63 @@
+import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import {
+  ATTACHMENT_FIELD,
+  ATTACHMENT_TYPES,
+  MAX_ATTACHMENT_BYTES,
+  uploadQuery,
+} from '@recovery/contract';
+import type { Request, Response } from 'express';
+import { fileTypeFromBuffer } from 'file-type';
+import multer from 'multer';
+import { parse } from '../http/parse';
+import { Refusal } from '../http/refusal';
+
+export interface Attachment {
+  key: string;
+  type: string;
+  content: Buffer;
+}
+
+const readForm = promisify(
+  multer({
+    limits: { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 8, fieldSize: 1024 },
+  }).single(ATTACHMENT_FIELD),
+);
+
+const notOneFile = () =>
+  new Refusal('invalid_request', `Send one file in the multipart field "${ATTACHMENT_FIELD}".`);
+
+async function readFile(request: Request, response: Response): Promise<Buffer> {
+  await readForm(request, response).catch((error: { code?: string }) => {
+    if (error.code !== 'LIMIT_FILE_SIZE') throw notOneFile();
+    throw new Refusal('too_large', `A file can be up to ${MAX_ATTACHMENT_BYTES / 2 ** 20} MB.`);
+  });
+  if (!request.file) throw notOneFile();
+  return request.file.buffer;
+}
+
+/** The format's signature is in its first bytes, so an archive is never opened to learn it. */
+const SIGNATURE_BYTES = 4100;
+
+async function typeOf(content: Buffer): Promise<string> {
+  const found = await fileTypeFromBuffer(content.subarray(0, SIGNATURE_BYTES)).catch(
+    () => undefined,
+  );
+  // Phones write HEIC photos under either brand.
+  const type = found?.mime.replace('image/heif', 'image/heic');
+  if (type && ATTACHMENT_TYPES.includes(type)) return type;
+  throw new Refusal('unsupported_type', 'Attach a PDF, or a JPEG, PNG or HEIC photo.');
+}
+
+/** Reads an upload, judged by its content and not its name. A retry gets the same key. */
+export async function receiveUpload(request: Request, response: Response): Promise<Attachment> {
+  const { uploadId } = parse(uploadQuery, request.query);
+  const content = await readFile(request, response);
+  const key = uploadId ?? createHash('sha256').update(content).digest('hex');
+  return { key, type: await typeOf(content), content };
+}
+
+export function sendAttachment(response: Response, found?: Omit<Attachment, 'key'>): void {
+  if (!found) throw new Refusal('not_found', 'This attachment is no longer stored.');
+  response.attachment().type(found.type).send(found.content);
+}

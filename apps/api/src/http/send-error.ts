@@ -1,0 +1,38 @@
+import { MAX_JSON_BYTES, type ErrorReply } from '@recovery/contract';
+import type { Response } from 'express';
+import { noSuchRoute, Refusal } from './refusal';
+
+/** Express, its body parser and Nest all mark their refusals with an HTTP status. */
+function refusalFor(error: unknown): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  const status = (error as { status?: unknown } | null)?.status;
+  if (typeof status !== 'number' || status >= 500) return undefined;
+  if (status === 404) return noSuchRoute();
+  if (status === 413) {
+    return new Refusal('too_large', `A request can be up to ${MAX_JSON_BYTES / 1024} KB.`);
+  }
+  return new Refusal(
+    'invalid_request',
+    'The request is not well-formed JSON, or its address is garbled.',
+  );
+}
+
+/** A message can quote a query's values, so only the kind of error and its place are logged. */
+export function describeFault(error: unknown): string {
+  if (!(error instanceof Error)) return 'unknown error';
+  const { code } = (error.cause ?? error) as { code?: unknown };
+  const frames = error.stack?.split(error.message).at(-1)?.trimEnd() ?? '';
+  return `${error.constructor.name}${typeof code === 'string' ? ` ${code}` : ''}${frames}`;
+}
+
+export function sendError(error: unknown, response: Response): void {
+  const refusal = refusalFor(error);
+  if (!refusal) {
+    const { method, route } = response.req;
+    console.error(`${method} ${route?.path ?? ''} failed: ${describeFault(error)}`);
+  }
+  if (response.headersSent) return void response.destroy();
+  const { status, code, message, field } =
+    refusal ?? new Refusal('server_error', 'Something went wrong on the server. Try again.');
+  response.status(status).json({ code, message, field } satisfies ErrorReply);
+}

@@ -1,0 +1,34 @@
+import { routes } from '@recovery/contract';
+import type { RequestHandler } from 'express';
+import sirv from 'sirv';
+
+const rootOf = (path: string) => path.split('/')[1];
+const apiRoots = new Set(Object.values(routes).map((route) => rootOf(route.path)));
+
+/** Expo puts a hash of the content in the name of every script and asset. */
+const contentHash = /[.-][0-9a-f]{32}[.@]/;
+
+export const isApiPath = (path: string) => apiRoots.has(rootOf(path));
+
+/** Serves the exported web app, precompressed, and its page for any of the app's own routes. */
+export function webApp(directory: string): RequestHandler {
+  const serve = sirv(directory, {
+    single: true,
+    etag: true,
+    brotli: true,
+    gzip: true,
+    setHeaders(response, path) {
+      const lasting = contentHash.test(path);
+      response.setHeader(
+        'Cache-Control',
+        lasting ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+      response.setHeader('Permissions-Policy', 'camera=(self), microphone=(), geolocation=()');
+    },
+  });
+  return (request, response, next) => {
+    const reads = request.method === 'GET' || request.method === 'HEAD';
+    if (reads && !isApiPath(request.path)) serve(request, response, next);
+    else next();
+  };
+}

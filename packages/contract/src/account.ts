@@ -1,0 +1,22 @@
+import * as z from 'zod/mini';
+
+const units = z.enum(['metric', 'imperial']);
+
+export const user = z.object({
+  id: z.uuid(),
+  /** `password:<email>` or `google:<subject>`. */
+  authSubject: z.string(),
+  email: z.string(),
+  birthYear: z.int(),
+  createdAt: z.iso.datetime(),
+  aiConsent: z.boolean(),
+  aiConsentAt: z.nullable(z.iso.datetime()),
+  units,
+});
+export type User = z.infer<typeof user>;
+
+export const accountChange = z.strictObject({
+  aiConsent: z.optional(z.boolean()),
+  units: z.optional(units),
+});
+export type AccountChange = z.infer<typeof accountChange>;

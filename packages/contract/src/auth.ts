@@ -1,0 +1,43 @@
+import * as z from 'zod/mini';
+import { user } from './account';
+import { AGE_MESSAGES, PASSWORD_LENGTH } from './rules';
+
+const notAnEmail = 'Enter an email address, such as name@example.com.';
+export const email = z.pipe(
+  z.string(notAnEmail).check(z.trim(), z.toLowerCase(), z.maxLength(254, notAnEmail)),
+  z.email(notAnEmail),
+);
+
+const password = z
+  .string('Enter your password.')
+  .check(z.maxLength(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters.`));
+
+const birthYear = z.int(AGE_MESSAGES['not-a-birth-year']);
+
+/** A token or receipt: printable ASCII with no spaces, so that it is safe in a header or a URL. */
+export const token = (maxLength: number) =>
+  z.string().check(z.maxLength(maxLength), z.regex(/^[!-~]+$/, 'This is not a token.'));
+
+export const registerRequest = z.object({
+  email,
+  password: password.check(
+    z.minLength(PASSWORD_LENGTH.min, `Use at least ${PASSWORD_LENGTH.min} characters.`),
+  ),
+  birthYear,
+});
+export type RegisterRequest = z.infer<typeof registerRequest>;
+
+export const loginRequest = z.object({
+  email,
+  password: password.check(z.minLength(1, 'Enter your password.')),
+});
+export type LoginRequest = z.infer<typeof loginRequest>;
+
+export const googleRequest = z.object({ idToken: token(8192), birthYear });
+export type GoogleRequest = z.infer<typeof googleRequest>;
+
+export const refreshRequest = z.object({ refreshToken: token(512) });
+export type RefreshRequest = z.infer<typeof refreshRequest>;
+
+export const session = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
+export type Session = z.infer<typeof session>;

@@ -1,0 +1,69 @@
+import type * as z from 'zod/mini';
+import { accountChange, user } from './account';
+import { askReply, askRequest } from './ask';
+import { attachmentParams, uploadQuery, uploadReply } from './attachments';
+import { googleRequest, loginRequest, refreshRequest, registerRequest, session } from './auth';
+import { healthReply, remoteConfig } from './config';
+import { currentEntitlement, entitlement, receipt } from './entitlements';
+import { barcodeParams, food, foodList, foodQuery } from './foods';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  /** `:name` stands for a field of `params`. */
+  path: string;
+  /** Set where no access token is needed, and so a 401 calls for no refresh. */
+  open?: true;
+  params?: z.ZodMiniType;
+  query?: z.ZodMiniType;
+  /** JSON, or multipart form data with one file in ATTACHMENT_FIELD. */
+  body?: z.ZodMiniType | 'form';
+  /** JSON, a file's bytes, or nothing (204). */
+  reply: z.ZodMiniType | 'file' | 'none';
+}
+
+// prettier-ignore
+export const routes = {
+  health: { method: 'GET', path: '/health', open: true, reply: healthReply },
+  config: { method: 'GET', path: '/config', open: true, reply: remoteConfig },
+
+  register: { method: 'POST', path: '/auth/register', open: true, body: registerRequest, reply: session },
+  login: { method: 'POST', path: '/auth/login', open: true, body: loginRequest, reply: session },
+  google: { method: 'POST', path: '/auth/google', open: true, body: googleRequest, reply: session },
+  refresh: { method: 'POST', path: '/auth/refresh', open: true, body: refreshRequest, reply: session },
+  logout: { method: 'POST', path: '/auth/logout', open: true, body: refreshRequest, reply: 'none' },
+
+  account: { method: 'GET', path: '/account', reply: user },
+  updateAccount: { method: 'PATCH', path: '/account', body: accountChange, reply: user },
+  deleteAccount: { method: 'DELETE', path: '/account', reply: 'none' },
+
+  entitlement: { method: 'GET', path: '/entitlements/current', reply: currentEntitlement },
+  verifyReceipt: { method: 'POST', path: '/entitlements/verify', body: receipt, reply: entitlement },
+
+  uploadAttachment: { method: 'POST', path: '/attachments', query: uploadQuery, body: 'form', reply: uploadReply },
+  attachment: { method: 'GET', path: '/attachments/:key', params: attachmentParams, reply: 'file' },
+  deleteAttachment: { method: 'DELETE', path: '/attachments/:key', params: attachmentParams, reply: 'none' },
+
+  searchFoods: { method: 'GET', path: '/foods', query: foodQuery, reply: foodList },
+  foodByBarcode: { method: 'GET', path: '/foods/barcode/:code', params: barcodeParams, reply: food },
+
+  ask: { method: 'POST', path: '/ai/ask', body: askRequest, reply: askReply },
+} as const satisfies Record<string, Route>;
+
+type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+/** What a call sends: whichever of `params`, `query` and `body` its route declares. */
+export type RouteInput<Name extends RouteName, Form = unknown> = {
+  [Part in keyof Routes[Name] & ('params' | 'query' | 'body')]: Routes[Name][Part] extends 'form'
+    ? Form
+    : z.input<Routes[Name][Part]>;
+};
+
+export type RouteReply<
+  Name extends RouteName,
+  File = unknown,
+> = Routes[Name]['reply'] extends 'none'
+  ? undefined
+  : Routes[Name]['reply'] extends 'file'
+    ? File
+    : z.output<Routes[Name]['reply']>;
