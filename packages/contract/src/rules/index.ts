@@ -1,5 +1,7 @@
 // Nothing here imports zod, so the app can use these at start-up.
 export * from './age';
+export * from './barcode';
 export * from './billing';
+export * from './decimal';
 export * from './error-codes';
 export * from './limits';

@@ -1,0 +1,72 @@
+import { describe, expect, it } from 'vitest';
+import { findProduct, searchFoods } from './catalogue';
+import { STARTER_FOODS } from './starter/starter-foods';
+
+const loaded = (name, fields = {}) => ({ ...STARTER_FOODS[0], source: 'usda', name, ...fields });
+const names = (query, foods) => searchFoods(query, foods).map(({ name }) => name);
+
+describe('searchFoods', () => {
+  const rivals = [
+    loaded('Bread, egg'),
+    loaded('Milk, buttermilk, dried'),
+    loaded('Banana', { source: 'open-food-facts', gtin: '00000096385074', kcal: 500 }),
+  ];
+
+  it.each([
+    ['egg', 'Egg'],
+    ['EGGS', 'Egg'],
+    ['boiled eggs', 'Egg, boiled'],
+    ['milk', 'Milk, whole'],
+    ['banana', 'Banana'],
+    ['bana', 'Banana'],
+    ['rice', 'Rice, white, cooked'],
+    ['strawberry', 'Strawberries'],
+    ['zucchini', 'Courgette (zucchini)'],
+    ['brocoli', 'Broccoli, boiled'],
+    ['chikcen breast', 'Chicken breast, roasted'],
+    ['yogurt', 'Yoghurt, plain'],
+    ['mlik', 'Milk, whole'],
+  ])('puts the plain food first for "%s"', (query, name) => {
+    expect(searchFoods(query, rivals)[0]).toMatchObject({
+      name,
+      attribution: expect.stringContaining('Agriculture'),
+    });
+  });
+
+  it('ranks a food above one that the word only describes', () => {
+    const foods = [loaded('Sauce, quince'), loaded('Quinces, raw, whole')];
+    expect(names('quince', foods)).toEqual(['Quinces, raw, whole', 'Sauce, quince']);
+  });
+
+  it('ignores accents and finds a brand', () => {
+    const foods = [loaded('Crème fraîche', { brand: 'Président' })];
+    expect(names('president creme', foods)).toEqual(['Crème fraîche']);
+  });
+
+  it('shows twins once, and nothing for words that match nothing', () => {
+    expect(names('quince', [loaded('Quince'), loaded('QUINCE')])).toEqual(['Quince']);
+    expect([...names('xylophone'), ...names('%&!')]).toEqual([]);
+  });
+});
+
+describe('findProduct', () => {
+  it.each(['034000004157', '0034000004157', '03441507'])('finds one product by %s', (code) => {
+    expect(findProduct(code)).toMatchObject({ kcal: 554 });
+    expect(findProduct(code).attribution).toContain('Open Database Licence');
+  });
+
+  it('prefers the operator’s own figures', () => {
+    const gtin = '03017620422003';
+    const foods = [loaded('Theirs', { gtin }), loaded('Ours', { gtin, source: 'own' })];
+    expect(findProduct('3017620422003', foods).name).toBe('Ours');
+  });
+});
+
+it('has starter foods whose energy agrees with their nutrients', () => {
+  const odd = STARTER_FOODS.filter(
+    ({ kcal, protein, carbs, fat }) =>
+      Math.abs(4 * protein + 4 * carbs + 9 * fat - kcal) > 10 + kcal * 0.1,
+  );
+  expect(STARTER_FOODS.length).toBeGreaterThan(200);
+  expect(odd.map(({ name }) => name.split(/\W/)[0])).toEqual(['Beer', 'Wine', 'Wine', 'Spirits']);
+});

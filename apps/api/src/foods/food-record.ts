@@ -1,0 +1,25 @@
+import type { Food } from '@recovery/contract';
+
+const USDA_CREDIT = 'US Department of Agriculture, FoodData Central';
+const OPEN_FOOD_FACTS_CREDIT = 'Open Food Facts (openfoodfacts.org), Open Database Licence 1.0';
+
+const CREDITS = {
+  starter: USDA_CREDIT,
+  usda: USDA_CREDIT,
+  'open-food-facts': OPEN_FOOD_FACTS_CREDIT,
+  own: 'This server’s own food table',
+};
+
+export type FoodSource = keyof typeof CREDITS;
+
+/** A food as the server holds it. Energy and nutrients are per 100 g or 100 ml. */
+export interface FoodRecord extends Omit<Food, 'attribution'> {
+  source: FoodSource;
+  gtin: string | null;
+}
+
+export function toFood(record: FoodRecord): Food {
+  const { name, brand, kcal, protein, carbs, fat, servingGrams, servingLabel, source } = record;
+  const attribution = CREDITS[source];
+  return { name, brand, kcal, protein, carbs, fat, servingGrams, servingLabel, attribution };
+}
