@@ -1,5 +1,15 @@
 import { Stack } from 'expo-router';
+import { AppProviders } from '@/features/shell/app-providers';
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+
+// Puts the tabs under a screen that a link or the widget opens, so that Back leads somewhere.
+export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppProviders>
+  );
 }

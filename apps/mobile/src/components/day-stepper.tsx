@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, useColors } from '@/theme';
+import { Button } from './button';
+import { DayPicker, type DayChoice } from './day-picker';
+import { Dialog } from './dialog';
+import { formatRelativeDate, shiftDate } from './format/dates';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Row } from './row';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Steps a day back or on; its middle opens a calendar for a far date. */
+export function DayStepper({ today, ...choice }: DayChoice & { today: string }) {
+  const { date, first, last, onChange } = choice;
+  const colors = useColors();
+  const [picking, setPicking] = useState(false);
+  const label = formatRelativeDate(date, today);
+
+  function pick(day: string) {
+    setPicking(false);
+    onChange(day);
+  }
+
+  return (
+    <Row style={[styles.stepper, { backgroundColor: colors.card }]}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous day"
+        disabled={date <= first}
+        onPress={() => onChange(shiftDate(date, -1))}
+      />
+      <Touchable
+        aria-label={`${label}, choose a day`}
+        onPress={() => setPicking(true)}
+        style={styles.day}
+      >
+        <Icon name="calendar-clear-outline" size={15} />
+        <Text variant="strong" aria-live="polite" style={styles.label}>
+          {label}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label="Next day"
+        disabled={date >= last}
+        onPress={() => onChange(shiftDate(date, 1))}
+      />
+      {picking && (
+        <Dialog title="Choose a day" onClose={() => setPicking(false)}>
+          <DayPicker {...choice} onChange={pick} />
+          <Button
+            label={last === today ? 'Go to today' : 'Go to the latest day'}
+            variant="secondary"
+            onPress={() => pick(last)}
+          />
+        </Dialog>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { borderRadius: radius.card, gap: 0 },
+  day: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.control,
+  },
+  label: { flexShrink: 1 },
+});

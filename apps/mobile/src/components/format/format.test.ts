@@ -1,0 +1,59 @@
+import { expect, it } from 'vitest';
+import {
+  formatClock,
+  formatClockMinute,
+  formatDuration,
+  formatList,
+  formatNumber,
+  formatRelativeDate,
+  formatSigned,
+  plural,
+  shiftDate,
+  shiftMonth,
+} from '.';
+
+it('rounds a duration before splitting it', () => {
+  expect([0, 45, 59.6, 441, 480, -75].map(formatDuration)).toEqual([
+    '0m',
+    '45m',
+    '1h',
+    '7h 21m',
+    '8h',
+    '1h 15m',
+  ]);
+});
+
+it("reads the member's clock, whatever the device's zone", () => {
+  const instant = Date.parse('2026-03-29T22:45:59Z');
+  expect([0, 120, 345, -600].map((offset) => formatClock(instant, offset))).toEqual([
+    '22:45',
+    '00:45',
+    '04:30',
+    '12:45',
+  ]);
+  expect([-20, 1500].map(formatClockMinute)).toEqual(['23:40', '01:00']);
+});
+
+it('groups thousands, and never signs a zero', () => {
+  expect([1234567, -1240.4, -0.2].map((n) => formatNumber(n))).toEqual([
+    '1,234,567',
+    '−1,240',
+    '0',
+  ]);
+  expect([4, -3.26, 0.04, -0.04].map((n) => formatSigned(n, 1))).toEqual(['+4', '−3.3', '0', '0']);
+  expect(formatNumber(1000.1234, 4)).toBe('1,000.1234');
+});
+
+it('words counts and lists', () => {
+  expect([0, 1, 2].map((n) => plural(n, 'night'))).toEqual(['0 nights', '1 night', '2 nights']);
+  expect([['a'], ['a', 'b', 'c']].map((items) => formatList(items))).toEqual(['a', 'a, b and c']);
+});
+
+it('names and shifts dates across months and years', () => {
+  const named = ['2026-01-01', '2025-12-31', '2025-12-30', '2026-01-05'].map((date) =>
+    formatRelativeDate(date, '2026-01-01'),
+  );
+  expect(named).toEqual(['Today', 'Yesterday', 'Tue 30 Dec 2025', 'Mon 5 Jan']);
+  expect(shiftDate('2024-02-28', 2)).toBe('2024-03-01');
+  expect(shiftMonth('2026-01', -13)).toBe('2024-12');
+});

@@ -1,0 +1,21 @@
+const minutesPerDay = 24 * 60;
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** The size of a span of minutes: "7h 21m", "8h", "45m". */
+export function formatDuration(minutes: number): string {
+  const total = Math.round(Math.abs(minutes));
+  const [hours, rest] = [Math.floor(total / 60), total % 60];
+  if (hours === 0) return `${rest}m`;
+  return rest === 0 ? `${hours}h` : `${hours}h ${rest}m`;
+}
+
+/** "23:40" for minutes from local midnight, which may lie before it or on a later day. */
+export function formatClockMinute(minute: number): string {
+  const ofDay = ((Math.floor(minute) % minutesPerDay) + minutesPerDay) % minutesPerDay;
+  return `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}`;
+}
+
+/** What the member's clock read at an instant (epoch ms), given its offset east of UTC. */
+export function formatClock(instant: number, offsetMinutes: number): string {
+  return formatClockMinute(instant / 60_000 + offsetMinutes);
+}

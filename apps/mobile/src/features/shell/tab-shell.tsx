@@ -1,0 +1,35 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@/theme';
+import { TabBar } from './tab-bar';
+import { tabs } from './tabs';
+
+export function TabShell() {
+  const { wide } = useLayout();
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+    >
+      {tabs.map(({ route, title }) => (
+        <Tabs.Screen key={route} name={route} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}
+
+/** Keeps the other tabs out of the keyboard's reach, and drops the inset that the bar covers. */
+function TabScene({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const { wide } = useLayout();
+  return (
+    <SafeAreaInsetsContext value={{ ...insets, [wide ? 'left' : 'bottom']: 0 }}>
+      <View style={{ flex: 1, display: focused ? 'flex' : 'none' }}>{children}</View>
+    </SafeAreaInsetsContext>
+  );
+}
