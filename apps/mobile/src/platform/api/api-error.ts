@@ -1,0 +1,32 @@
+import type { ErrorCode } from '@recovery/contract/rules';
+
+const transportMessages = {
+  unreachable: 'The server can’t be reached. Check your connection and try again.',
+  timeout: 'The server took too long to answer. Try again.',
+  bad_reply: 'The server’s answer couldn’t be read. Try again in a moment.',
+};
+type TransportCode = keyof typeof transportMessages;
+
+/** Every failed call rejects with this, and its message is fit to show to the member. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly code: ErrorCode | TransportCode,
+    message: string,
+    /** The HTTP status of a refusal, and absent when no readable answer came. */
+    readonly status?: number,
+  ) {
+    super(message);
+  }
+
+  /** Whether the same call may work later, so that a queue should keep it. */
+  get retryable(): boolean {
+    return this.status === undefined || this.status >= 500 || [401, 429].includes(this.status);
+  }
+}
+
+export const transportError = (code: TransportCode) => new ApiError(code, transportMessages[code]);
+
+export const isSignedOutError = (error: unknown) =>
+  error instanceof ApiError && error.status === 401;

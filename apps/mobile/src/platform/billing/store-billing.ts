@@ -1,0 +1,12 @@
+import type { Billing, BillingContext } from './billing';
+
+/** A browser has no store. It sells nothing, and honours a subscription bought on a phone. */
+export function createStoreBilling({ api }: BillingContext): Billing {
+  const currentEntitlement = async () => (await api.call('entitlement')).entitlement;
+  return {
+    getPlans: async () => [],
+    purchase: () => Promise.reject(new Error('Subscriptions are sold in the phone app.')),
+    restore: currentEntitlement,
+    currentEntitlement,
+  };
+}

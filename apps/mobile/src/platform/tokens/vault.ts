@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+const key = 'tokens';
+// Background health syncs run while the phone is locked, and a token never follows a backup.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const vault = {
+  read: () => SecureStore.getItemAsync(key, options),
+  write: (text: string) => SecureStore.setItemAsync(key, text, options),
+  clear: () => SecureStore.deleteItemAsync(key, options),
+};
