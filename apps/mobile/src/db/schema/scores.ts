@@ -1,0 +1,59 @@
+import type { DayDigest, DayScore, NightCorrection, OffsetChange } from '@recovery/core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { date, flag, instant, json } from './columns';
+
+/** A cache. Each score holds its sleep session, workouts, baselines and reserve events. */
+export const scores = sqliteTable('scores', {
+  day: integer().primaryKey(),
+  hasRecords: flag(),
+  recovery: integer(),
+  score: json<DayScore>().notNull(),
+});
+
+/** A cache of what later days need of each day. */
+export const digests = sqliteTable('digests', {
+  day: integer().primaryKey(),
+  digest: json<DayDigest>().notNull(),
+});
+
+/** One row: what the cache was built from, and from when it is out of date. */
+export const scoring = sqliteTable('scoring', {
+  id: integer().primaryKey(),
+  /** The rules' version and the member's settings. Anything else here means a rebuild. */
+  builtWith: text(),
+  changedFrom: instant(),
+  /** The zone history as offsets from UTC, and a digest of what they were resolved from. */
+  offsets: json<OffsetChange[]>().notNull().default([]),
+  offsetsKey: text(),
+  /** Stored records have been given their days up to here, whatever the clock says later. */
+  labelledUntil: instant().notNull().default(0),
+});
+
+export const corrections = sqliteTable('corrections', {
+  date: date().primaryKey(),
+  correction: json<NightCorrection>().notNull(),
+});
+
+/** Which of a day's figures the member has had on screen. */
+export const seenScores = sqliteTable('seen_scores', {
+  date: date().primaryKey(),
+  recovery: flag(),
+  sleep: flag(),
+});
+
+export const scoreChanges = sqliteTable(
+  'score_changes',
+  {
+    id: integer().primaryKey(),
+    date: date().notNull(),
+    figure: text({ enum: ['recovery', 'sleep'] }).notNull(),
+    /** Recovery points or minutes asleep; null for none. */
+    from: integer(),
+    to: integer(),
+    time: instant().notNull(),
+    reason: text().notNull(),
+  },
+  (table) => [index('score_changes_by_date').on(table.date)],
+);
+
+export type ScoreChange = typeof scoreChanges.$inferSelect;
