@@ -1,0 +1,54 @@
+import { useStore, type AnyFormApi } from '@tanstack/react-form';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { ConfirmDialog } from '../confirm-dialog';
+
+/**
+ * Asks before a screen with unsaved changes closes. Leaving from the form's `onSubmit`, or after
+ * `form.reset()`, asks nothing.
+ */
+export function LeaveGuard({ form }: { form: AnyFormApi }) {
+  const navigation = useNavigation();
+  const changed = useStore(form.store, (state) => !state.isDefaultValue);
+  const [held, setHeld] = useState<NavigationAction>();
+
+  usePreventRemove(changed, ({ data }) => {
+    if (form.state.isSubmitting || form.state.isDefaultValue) navigation.dispatch(data.action);
+    else setHeld(data.action);
+  });
+
+  useEffect(() => {
+    if (!changed || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [changed]);
+
+  if (!held) return null;
+  return (
+    <DiscardDialog
+      onKeep={() => setHeld(undefined)}
+      onDiscard={() => {
+        setHeld(undefined);
+        navigation.dispatch(held);
+      }}
+    />
+  );
+}
+
+export function DiscardDialog(props: { onKeep: () => void; onDiscard: () => void }) {
+  return (
+    <ConfirmDialog
+      open
+      danger
+      title="Discard your changes?"
+      message="What you entered has not been saved."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      onCancel={props.onKeep}
+      onConfirm={props.onDiscard}
+    />
+  );
+}
