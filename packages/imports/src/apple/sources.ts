@@ -1,0 +1,2 @@
+/** Every Apple Watch that a member has owned is this one source, whatever it was named. */
+export const APPLE_WATCH = 'Apple Watch';

@@ -1,0 +1,80 @@
+import type { Sample, SleepRecord, WorkoutRecord } from '@recovery/core';
+import { HRV_METHODS, SAMPLE_TYPES, SAMPLE_UNITS } from '@recovery/core';
+import { SLEEP_STAGES, WORKOUT_CATEGORIES } from '@recovery/core';
+import { inStoredUnit } from '../values/quantity';
+import { parseZone, tidyZones } from '../zones';
+import { between, decimal, Entry, type Field, flag, instant, name } from './fields';
+import { oneOf, textField } from './fields';
+import type { HealthData } from './health-file';
+import { parseJson } from './parse-json';
+
+const sampleType = oneOf(SAMPLE_TYPES);
+const hrvMethod = oneOf(HRV_METHODS);
+const stage = oneOf(SLEEP_STAGES);
+const category = oneOf(WORKOUT_CATEGORIES);
+const minutes = between(0, 100_000);
+const zone = textField('a time zone such as Europe/Oslo, or an offset such as +05:30', parseZone);
+
+const zoneMinutes: Field<number[]> = {
+  expected: 'a list of five numbers, none below 0',
+  read(value) {
+    if (!Array.isArray(value) || value.length !== 5) return undefined;
+    const read = value.flatMap((cell) => minutes.read(cell) ?? []);
+    return read.length === 5 ? read : undefined;
+  },
+};
+
+const readSpanAndSource = (entry: Entry) => ({
+  start: entry.required('start', instant),
+  end: entry.required('end', instant),
+  source: entry.required('source', name),
+});
+
+function readSample(entry: Entry): Sample {
+  const type = entry.required('type', sampleType);
+  const unit = entry.optional('unit', name) ?? '';
+  const value = inStoredUnit(type, entry.required('value', decimal), unit);
+  if (value === undefined) {
+    const given = JSON.stringify(unit.slice(0, 40));
+    throw entry.fault(`has ${given} as "unit", but ${type} is measured in ${SAMPLE_UNITS[type]}`);
+  }
+  const start = entry.required('start', instant);
+  const end = entry.optional('end', instant) ?? start;
+  const sample: Sample = { type, value, start, end, source: entry.required('source', name) };
+  if (type === 'hrv') sample.method = entry.optional('method', hrvMethod) ?? 'sdnn';
+  if (type === 'rhr' && entry.optional('provisional', flag)) sample.provisional = true;
+  return sample;
+}
+
+const readSleep = (entry: Entry): SleepRecord => ({
+  stage: entry.required('stage', stage),
+  ...readSpanAndSource(entry),
+});
+
+const readWorkout = (entry: Entry): WorkoutRecord => ({
+  activity: entry.optional('activity', name) ?? 'other',
+  category: entry.required('category', category),
+  ...readSpanAndSource(entry),
+  activeMinutes: entry.optional('activeMinutes', minutes),
+  zoneMinutes: entry.optional('zoneMinutes', zoneMinutes),
+});
+
+/** Checks a health file, given as its text or as parsed JSON. Throws an `ImportError`. */
+export function parseHealthFile(json: unknown): HealthData {
+  const file = new Entry(typeof json === 'string' ? parseJson(json) : json);
+  if (!['samples', 'sleep', 'workouts', 'zones'].some((key) => file.has(key))) {
+    throw file.fault('has no "samples", "sleep" or "workouts", so it may be another kind of JSON');
+  }
+  const zones = file.each('zones', (entry) => ({
+    from: entry.required('from', instant),
+    zone: entry.required('zone', zone),
+  }));
+  return {
+    birthYear: file.optional('birthYear', between(1900, 2099, true)),
+    maxHeartRate: file.optional('maxHeartRate', between(80, 250)),
+    zones: tidyZones(zones),
+    samples: file.each('samples', readSample),
+    sleep: file.each('sleep', readSleep),
+    workouts: file.each('workouts', readWorkout),
+  };
+}
