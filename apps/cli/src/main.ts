@@ -1,6 +1,25 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 
-program.name('recovery-tracker').description('Scores health data and serves the app.');
+program
+  .name('recovery-tracker')
+  .description('Scores health data and serves the app.')
+  .configureOutput({ outputError: (message) => fail(message.replace(/^error: /, '')) });
 
-await program.parseAsync();
+function fail(message: string): void {
+  // A message can quote a file, whose control characters must not reach the terminal.
+  console.error(`error: ${message.replace(/[\s\p{Cc}]+/gu, ' ').trim()}`);
+  process.exitCode = 1;
+}
+
+// A reader that has seen enough, such as `head`, closes the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') fail(error.message);
+  process.exit();
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  fail(error instanceof Error ? error.message : String(error));
+}

@@ -1,0 +1,107 @@
+import { ImportError } from '../import-error';
+import { Collector } from '../read/collector';
+import { finishImport, type HealthImport } from '../read/health-import';
+import { parseInstant } from '../values/instant';
+import { readRecord, readWorkout } from './export-records';
+import { ExportSources } from './export-sources';
+import { ExportZones } from './export-zones';
+import { READ_TYPES } from './record-types';
+import type { Attributes, XmlHandler } from './xml-stream';
+
+export class OtherXmlError extends ImportError {}
+
+// Most of an export is records that we do not read and the beat lists inside HRV records. These
+// patterns cut out the ones written in Apple's usual way; the parser skips any that they miss.
+const UP_TO_NEXT_TAG = String.raw`\s*(?=<|$)`;
+const UNREAD_CHILD = new RegExp(
+  `<(?:InstantaneousBeatsPerMinute |MetadataEntry key="(?!HKTimeZone"))[^<]*/>${UP_TO_NEXT_TAG}`,
+  'g',
+);
+const UNREAD_RECORD = new RegExp(
+  String.raw`<Record type="(?!(?:${READ_TYPES.join('|')})")[^<]*(?:/>|[^/<]>\s*</Record>)` +
+    UP_TO_NEXT_TAG,
+  'g',
+);
+
+const readTypes = new Set(READ_TYPES);
+const YOUNGEST = 13;
+const OLDEST = 120;
+
+/** Turns the elements of an Apple Health export into records. */
+export class ExportHandler implements XmlHandler {
+  private readonly collector = new Collector();
+  private readonly sources = new ExportSources(this.collector);
+  private readonly zones = new ExportZones();
+  private exportedAt: number | undefined;
+  private birthYear = NaN;
+  /** The open sleep record or workout, whose own metadata may name its zone. */
+  private zoned: { start: number; depth: number } | undefined;
+
+  thin(text: string): string {
+    return text.replace(UNREAD_CHILD, '').replace(UNREAD_RECORD, () => {
+      this.collector.otherTypes++;
+      return '';
+    });
+  }
+
+  open(name: string, attributes: () => Attributes, depth: number): void {
+    if (depth === 0) this.checkRoot(name);
+    else if (name === 'Record') this.openRecord(attributes(), depth);
+    else if (name === 'Workout') this.take(readWorkout(attributes()), attributes(), depth);
+    else if (name === 'MetadataEntry' && this.zoned?.depth === depth - 1) {
+      const { key, value } = attributes();
+      if (key === 'HKTimeZone' && value) this.zones.note(this.zoned.start, value);
+    } else if (name === 'ExportDate') {
+      this.exportedAt = parseInstant(attributes().value ?? '');
+      this.zones.notePrinted(attributes().value);
+    } else if (name === 'Me') {
+      this.birthYear = parseInt(attributes().HKCharacteristicTypeIdentifierDateOfBirth ?? '', 10);
+    }
+  }
+
+  close(depth: number): void {
+    if (this.zoned?.depth === depth) this.zoned = undefined;
+  }
+
+  finish(askedZone: string | undefined): HealthImport {
+    this.sources.flush();
+    const { collector, exportedAt, birthYear } = this;
+    const written = exportedAt ?? collector.lastEnd ?? 0;
+    const age = new Date(written).getUTCFullYear() - birthYear;
+    return finishImport(collector, {
+      format: 'export',
+      ...this.zones.history(askedZone, written),
+      exportedAt,
+      // A date picker left at its default gives the day on which Health was set up.
+      birthYear: age >= YOUNGEST && age <= OLDEST ? birthYear : undefined,
+    });
+  }
+
+  private checkRoot(name: string): void {
+    if (name === 'HealthData') return;
+    throw new OtherXmlError(
+      name === 'ClinicalDocument'
+        ? 'This is the clinical copy of an export: choose the zip, or the other XML file in it.'
+        : 'The XML file is not an Apple Health export, as it does not start with HealthData.',
+    );
+  }
+
+  private openRecord(attributes: Attributes, depth: number): void {
+    if (readTypes.has(attributes.type ?? '')) this.take(readRecord(attributes), attributes, depth);
+    else this.collector.otherTypes++;
+  }
+
+  private take(
+    record: ReturnType<typeof readRecord | typeof readWorkout>,
+    attributes: Attributes,
+    depth: number,
+  ): void {
+    if (!record) {
+      this.collector.unreadable++;
+      return;
+    }
+    if (!('value' in record)) this.zoned = { start: record.start, depth };
+    this.zones.notePrinted(attributes.startDate);
+    this.sources.add(record, attributes);
+  }
+}

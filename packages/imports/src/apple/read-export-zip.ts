@@ -1,0 +1,79 @@
+import { type FileEntry, Reader, ZipReader } from '@zip.js/zip.js/lib/zip-core-custom.js';
+import { ImportError } from '../import-error';
+import { LIMITS } from '../limits';
+import { bytesOf, type ByteSource, type ReadOptions } from '../read/byte-source';
+import type { HealthImport } from '../read/health-import';
+import { OtherXmlError } from './export-handler';
+import { readExportXml } from './read-export-xml';
+
+class SourceReader extends Reader<ByteSource> {
+  constructor(private readonly file: ByteSource) {
+    super(file);
+    this.size = file.size;
+  }
+
+  override readUint8Array(start: number, length: number): Promise<Uint8Array> {
+    return bytesOf(this.file, start, start + length);
+  }
+}
+
+/** macOS adds a `._` twin of each file that it zips. */
+const isXml = (path: string) => /\.xml$/i.test(path) && !/(?:^|[/\\])(?:\._|__MACOSX)/.test(path);
+
+/** The data file is named in the phone's language, so each XML file is a candidate. */
+async function xmlEntries(file: ByteSource): Promise<FileEntry[]> {
+  const zip = new ZipReader(new SourceReader(file), {
+    useWebWorkers: false,
+    checkCrc32: true,
+    // No entry is ever written to disk.
+    filenameValidation: 'tolerant',
+  });
+  const found: FileEntry[] = [];
+  let seen = 0;
+  for await (const entry of zip.getEntriesGenerator()) {
+    if (!entry.directory && isXml(entry.filename)) found.push(entry);
+    if (++seen > LIMITS.zipEntries || found.length > LIMITS.zipXmlEntries) {
+      throw new ImportError('The zip holds too many files to be an Apple Health export.');
+    }
+  }
+  const isClinical = (entry: FileEntry) => Number(/_cda\.xml$/i.test(entry.filename));
+  return found
+    .filter((entry) => entry.uncompressedSize > 0)
+    .sort((a, b) => isClinical(a) - isClinical(b) || b.uncompressedSize - a.uncompressedSize);
+}
+
+function readEntry(entry: FileEntry, options: ReadOptions): Promise<HealthImport> {
+  const { uncompressedSize: size, compressedSize, encrypted } = entry;
+  if (encrypted) throw new ImportError('The zip is locked with a password: unzip it first.');
+  if (size > LIMITS.zipRatioFromBytes && size > compressedSize * LIMITS.zipRatio) {
+    throw new ImportError(
+      `The zip unpacks to more than ${LIMITS.zipRatio} times its size, which no real export does.`,
+    );
+  }
+  // zip.js stops at the size that the entry declares.
+  return readExportXml(size, options, (write) => entry.getData(new WritableStream({ write })));
+}
+
+async function readFirstExport(file: ByteSource, options: ReadOptions): Promise<HealthImport> {
+  for (const entry of await xmlEntries(file)) {
+    try {
+      return await readEntry(entry, options);
+    } catch (error) {
+      if (!(error instanceof OtherXmlError)) throw error;
+    }
+  }
+  throw new ImportError(
+    'The zip holds no Apple Health export, which is an XML file of HealthData.',
+  );
+}
+
+export async function readExportZip(file: ByteSource, options: ReadOptions): Promise<HealthImport> {
+  try {
+    return await readFirstExport(file, options);
+  } catch (error) {
+    options.signal?.throwIfAborted();
+    if (error instanceof ImportError) throw error;
+    const detail = error instanceof Error ? error.message.toLowerCase() : 'unknown fault';
+    throw new ImportError(`The zip is cut off or damaged (${detail}).`, { cause: error });
+  }
+}

@@ -1,0 +1,41 @@
+import { CYCLE_FLOWS, type SampleKind, type SleepStage } from '@recovery/core';
+
+const quantities: Record<string, Omit<SampleKind, 'source'>> = {
+  HeartRate: { type: 'hr' },
+  RestingHeartRate: { type: 'rhr' },
+  HeartRateVariabilitySDNN: { type: 'hrv', method: 'sdnn' },
+  HeartRateVariabilityRMSSD: { type: 'hrv', method: 'rmssd' },
+  RespiratoryRate: { type: 'resp' },
+  OxygenSaturation: { type: 'spo2' },
+  StepCount: { type: 'steps' },
+  BloodPressureSystolic: { type: 'bp_sys' },
+  BloodPressureDiastolic: { type: 'bp_dia' },
+  BloodGlucose: { type: 'glucose' },
+};
+
+const prefixed = <T>(prefix: string, table: Record<string, T>) =>
+  Object.entries(table).map(([name, value]) => [prefix + name, value] as const);
+
+export const QUANTITY_TYPES = new Map(prefixed('HKQuantityTypeIdentifier', quantities));
+export const SLEEP_TYPE = 'HKCategoryTypeIdentifierSleepAnalysis';
+export const FLOW_TYPE = 'HKCategoryTypeIdentifierMenstrualFlow';
+export const READ_TYPES = [...QUANTITY_TYPES.keys(), SLEEP_TYPE, FLOW_TYPE];
+
+export const STAGE_VALUES = new Map(
+  prefixed<SleepStage>('HKCategoryValueSleepAnalysis', {
+    InBed: 'inBed',
+    Asleep: 'asleep',
+    AsleepUnspecified: 'asleep',
+    AsleepCore: 'light',
+    AsleepDeep: 'deep',
+    AsleepREM: 'rem',
+    Awake: 'awake',
+  }),
+);
+
+/** iOS 18 renamed these values. */
+export function flowValue(value: string): number | undefined {
+  const word = value.replace(/^HKCategoryValue(?:MenstrualFlow|VaginalBleeding)/, '').toLowerCase();
+  const index = CYCLE_FLOWS.findIndex((flow) => flow === word);
+  return index < 0 ? undefined : index;
+}

@@ -1,0 +1,76 @@
+/// <reference path="./saxen.d.ts" />
+import { Parser } from 'saxen';
+import { ImportError } from '../import-error';
+import { LIMITS, megabytes } from '../limits';
+import { decoderFor } from '../read/byte-source';
+
+/** Values are as written, with their entities not yet decoded. */
+export type Attributes = Partial<Record<string, string>>;
+
+export interface XmlHandler {
+  /** Cuts whole elements of no interest out of a stretch of text before the parser sees it. */
+  thin(text: string): string;
+  /** The root has depth 0. */
+  open(name: string, attributes: () => Attributes, depth: number): void;
+  close(depth: number): void;
+}
+
+/** Small enough that each piece's strings die young. */
+const PIECE_BYTES = 48 * 1024;
+
+/**
+ * Parses XML from its bytes in bounded memory. saxen skips the DTD, which iOS 16 wrote wrongly, so
+ * no declared entity is ever expanded or fetched.
+ */
+export class XmlStream {
+  private readonly parser = new Parser();
+  private decoder: TextDecoder | undefined;
+  private held = '';
+  private depth = 0;
+  private sinceLastTag = 0;
+  private rootClosed = false;
+
+  constructor(private readonly handler: XmlHandler) {
+    this.parser.on('openTag', (name, attributes) => {
+      if (this.depth >= LIMITS.nesting) {
+        throw new ImportError(`The XML is nested more than ${LIMITS.nesting} levels deep.`);
+      }
+      this.sinceLastTag = 0;
+      handler.open(name, attributes, this.depth++);
+    });
+    this.parser.on('closeTag', () => {
+      handler.close(--this.depth);
+      this.rootClosed = this.depth === 0;
+    });
+    this.parser.on('error', (error) => {
+      throw new ImportError(`The export's XML is damaged (${error.message}).`);
+    });
+  }
+
+  write(bytes: Uint8Array): void {
+    this.decoder ??= decoderFor(bytes);
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+      const piece = this.decoder.decode(bytes.subarray(at, at + PIECE_BYTES), { stream: true });
+      const text = this.held + piece;
+      // Only whole tags go on: saxen ends a tag early if a write stops in a value that holds ">".
+      const lastTag = Math.max(0, text.lastIndexOf('<'));
+      this.held = text.slice(lastTag);
+      this.parse(text.slice(0, lastTag));
+    }
+  }
+
+  end(): void {
+    this.parse(this.held);
+    if (!this.rootClosed) throw new ImportError('The export is cut off before its end.');
+  }
+
+  private parse(text: string): void {
+    const thinned = this.handler.thin(text);
+    this.sinceLastTag += thinned.length;
+    this.parser.write(thinned);
+    if (this.sinceLastTag + this.held.length > LIMITS.markupLength) {
+      const limit = megabytes(LIMITS.markupLength);
+      throw new ImportError(`The XML has a tag, comment or text longer than ${limit}.`);
+    }
+  }
+}

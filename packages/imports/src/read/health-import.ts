@@ -1,0 +1,98 @@
+import type { DayPack, LeftOut, OffsetChange, SampleType } from '@recovery/core';
+import { Calendar, dateOfDay, DAY } from '@recovery/core';
+import { offsetTable, type ZoneChange } from '../zones';
+import type { Collector } from './collector';
+
+export type RecordKind = SampleType | 'sleep' | 'workouts';
+
+/** What a file says besides its records. */
+export interface FileFacts {
+  format: 'export' | 'healthFile';
+  zones: ZoneChange[];
+  /** Where the zones came from: the file, the caller, this device or an export's printed offset. */
+  zoneBasis: 'file' | 'asked' | 'device' | 'printed';
+  birthYear?: number;
+  maxHeartRate?: number;
+  exportedAt?: number;
+}
+
+export interface ImportSummary {
+  /** How many of the member's days have records. */
+  days: number;
+  firstDate?: string;
+  lastDate?: string;
+  /** The last end in the file. */
+  lastEnd?: number;
+  /** How many records were taken of each kind and from each source, the most first. */
+  types: [kind: RecordKind, count: number][];
+  sources: [source: string, count: number][];
+  leftOut: LeftOut & { unreadable: number; otherTypes: number };
+}
+
+export interface HealthImport extends FileFacts {
+  /** Oldest first. */
+  packs: DayPack[];
+  summary: ImportSummary;
+}
+
+class Tally<Key> {
+  private readonly counts = new Map<Key, number>();
+
+  add(key: Key, count: number): void {
+    this.counts.set(key, (this.counts.get(key) ?? 0) + count);
+  }
+
+  mostFirst(): [Key, number][] {
+    return [...this.counts].sort((a, b) => b[1] - a[1]);
+  }
+}
+
+function countRecords(packs: DayPack[]): Pick<ImportSummary, 'types' | 'sources'> {
+  const types = new Tally<RecordKind>();
+  const sources = new Tally<string>();
+  const add = (kind: RecordKind, source: string, count: number) => {
+    types.add(kind, count);
+    sources.add(source, count);
+  };
+  for (const { runs, sleep, workouts } of packs) {
+    for (const run of runs) add(run.type, run.source, run.starts.length);
+    for (const record of sleep) add('sleep', record.source, 1);
+    for (const workout of workouts) add('workouts', workout.source, 1);
+  }
+  return { types: types.mostFirst(), sources: sources.mostFirst() };
+}
+
+/** A UTC day touches two of the member's days, so a run's first and last sample tell both. */
+function daysWithRecords(packs: DayPack[], calendar: Calendar): number[] {
+  const instants = packs.flatMap(({ runs, sleep, workouts }) => [
+    ...runs.flatMap(({ starts }) => [starts[0]!, starts[starts.length - 1]!]),
+    ...sleep.map((record) => record.end),
+    ...workouts.map((workout) => workout.start),
+  ]);
+  return [...new Set(instants.map((instant) => calendar.dayOf(instant)))].sort((a, b) => a - b);
+}
+
+/** Core's table of offsets for these records, from the first of them up to `now`. */
+export function offsetsFor(
+  { packs, zones }: Pick<HealthImport, 'packs' | 'zones'>,
+  now: number,
+): OffsetChange[] {
+  const first = packs[0] ? packs[0].utcDay * DAY : now;
+  return offsetTable(zones, first, now);
+}
+
+export function finishImport(collector: Collector, facts: FileFacts): HealthImport {
+  const { builder, lastEnd, unreadable, otherTypes } = collector;
+  const packs = builder.finish();
+  const calendar = new Calendar(offsetsFor({ packs, zones: facts.zones }, lastEnd ?? 0));
+  const dates = daysWithRecords(packs, calendar).map(dateOfDay);
+  const summary: ImportSummary = {
+    days: dates.length,
+    firstDate: dates[0],
+    lastDate: dates[dates.length - 1],
+    lastEnd,
+    ...countRecords(packs),
+    leftOut: { ...builder.leftOut, unreadable, otherTypes },
+  };
+  return { ...facts, packs, summary };
+}
