@@ -22,3 +22,22 @@ export * from './records/records';
 export { Calendar, type OffsetChange } from './time/calendar';
 export { dateOfDay, dayOfDate, shiftDate } from './time/dates';
 export { DAY, HOUR, MINUTE, MINUTES_PER_DAY, type Span, utcDayOf } from './time/units';
+export { BASELINE_DAYS, CALIBRATION_DAYS } from './baselines/baseline';
+export { heartRateByMinute } from './heart/heart-rate-curve';
+export { maxHeartRateFor, zoneFloor, zoneOf } from './heart/zones';
+export { RECOVERY_BANDS, type RecoveryBand, recoveryBand } from './recovery/bands';
+export { RECOVERY_WEIGHTS, USUAL_RECOVERY } from './recovery/recovery';
+export { RESERVE_RULES } from './reserve/changes';
+export { rescore, type RescoredChunk } from './scoring/rescore';
+export { scoreDays, type ScoredDays } from './scoring/score-days';
+export { packsForDays, type ScoreReader } from './scoring/score-reader';
+export { shownDay } from './scoring/shown-day';
+export { correctionLimits } from './sleep/corrections';
+export { CALIBRATING_LOAD_PER_POINT, loadHistory } from './strain/strain';
+export {
+  planTarget,
+  similarWorkout,
+  type TargetOption,
+  type TargetPlan,
+} from './strain/target-plan';
+export { STRESS_WEIGHTS, USUAL_STRESS } from './stress/stress';

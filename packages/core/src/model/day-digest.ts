@@ -17,6 +17,7 @@ export interface NightDigest extends Pick<
 /** All that later days need of a day, so that scoring resumes without its records. Plain JSON. */
 export interface DayDigest {
   day: number;
+  date: string;
   /** The day's value in each series, by series key. */
   values: Record<string, number>;
   /** The day's calm hours, by series key. */

@@ -1,0 +1,89 @@
+import { compareNames, firstBy } from '../maths/compare';
+import { medianOfSorted } from '../maths/numbers';
+import type { Comparison } from '../model/day-score';
+import { BASELINE_DAYS, baselineOf, CALIBRATION_DAYS, zOf } from './baseline';
+import type { History } from './history';
+import { type KnownSeries, MAD_FLOORS, type SeriesValue } from './series';
+
+interface Candidate extends SeriesValue {
+  validDays: number;
+}
+
+const byName = ({ series: a }: Candidate, { series: b }: Candidate) =>
+  compareNames(a.method ?? '', b.method ?? '') || compareNames(a.source ?? '', b.source ?? '');
+
+/** Rank decides among series that have a baseline, and valid days among those that do not. */
+const preferred = (a: Candidate, b: Candidate) =>
+  Math.min(b.validDays, CALIBRATION_DAYS) - Math.min(a.validDays, CALIBRATION_DAYS) ||
+  a.series.rank - b.series.rank ||
+  b.validDays - a.validDays ||
+  byName(a, b);
+
+function statusOf(z: number): Comparison['status'] {
+  if (Math.abs(z) < 1) return 'usual';
+  return z > 0 ? 'above' : 'below';
+}
+
+/** The baselines of the 30 days that end with one day, that day's own values included. */
+export class DayBaselines {
+  /** What has been noted, for the day's digest. */
+  readonly values: Record<string, number> = {};
+  isEmpty = true;
+
+  constructor(
+    private readonly history: History,
+    private readonly day: number,
+  ) {}
+
+  note({ series, value }: SeriesValue): void {
+    this.values[series.key] = value;
+    this.isEmpty = false;
+    this.history.window(series.key).add(this.day, value);
+  }
+
+  validDays(series: KnownSeries): number {
+    return this.windowOf(series).size;
+  }
+
+  usual(series: KnownSeries): number | null {
+    const window = this.windowOf(series);
+    return window.size > 0 ? medianOfSorted(window.sorted()) : null;
+  }
+
+  compare({ series, value }: SeriesValue): Comparison | null {
+    const sorted = this.windowOf(series).sorted();
+    if (sorted.length === 0) return null;
+    const baseline = baselineOf(sorted, MAD_FLOORS[series.metric]);
+    const z = zOf(value, baseline);
+    const comparison: Comparison = {
+      today: value,
+      usual: baseline.usual,
+      z,
+      status: statusOf(z),
+      mad: baseline.mad,
+      floored: baseline.floored,
+      spread: baseline.spread,
+      lowest: baseline.lowest,
+      highest: baseline.highest,
+      validDays: sorted.length,
+      window: series.window,
+    };
+    if (series.source !== undefined) comparison.source = series.source;
+    if (series.method !== undefined) comparison.method = series.method;
+    return comparison;
+  }
+
+  /** Notes the day's value in each series of a metric, and compares the preferred one. */
+  assess(values: readonly SeriesValue[]): Comparison | null {
+    const candidates = values.map((today): Candidate => {
+      this.note(today);
+      return { series: today.series, value: today.value, validDays: this.validDays(today.series) };
+    });
+    const best = firstBy(candidates, preferred);
+    return best ? this.compare(best) : null;
+  }
+
+  private windowOf(series: KnownSeries) {
+    return this.history.window(series.key).since(this.day - BASELINE_DAYS + 1);
+  }
+}

@@ -1,0 +1,137 @@
+import { round } from '../maths/numbers';
+import { firstAtLeast, firstWhere } from '../maths/search';
+import type { DayPack, SampleRun } from '../records/day-pack';
+import { type MinuteSpan, spansTouching } from '../time/minute-spans';
+import { MINUTE, utcDayOf } from '../time/units';
+
+/** What a minute is part of, as bits. */
+export const ASLEEP = 1;
+export const IN_WORKOUT = 2;
+export const AFTER_WORKOUT = 4;
+/** A workout starts or ends as this minute starts. */
+const WORKOUT_EDGE = 8;
+
+const HOLD_MINUTES = 5;
+const COOL_DOWN_MINUTES = 30;
+
+export interface GridSources {
+  packs: readonly DayPack[];
+  workouts: readonly MinuteSpan[];
+  sleeps: readonly MinuteSpan[];
+  now: number;
+}
+
+/** Heart rate and state minute by minute. One grid is loaded again for each day. */
+export class MinuteGrid {
+  /** The minute at index 0. */
+  origin = 0;
+  /** Beats a minute, or 0 for none. */
+  bpm = new Uint8Array(0);
+  state = new Uint8Array(0);
+  private size = 0;
+  private sums = new Float64Array(0);
+  private readings = new Int32Array(0);
+  private readonly byBpm = new Int32Array(256);
+
+  constructor(private readonly sources: GridSources) {}
+
+  load({ from, to }: MinuteSpan): this {
+    this.origin = from - HOLD_MINUTES;
+    this.size = to - this.origin;
+    this.clear();
+    this.markStates();
+    this.addReadings();
+    this.averageAndHold();
+    return this;
+  }
+
+  hasReadingIn({ from, to }: MinuteSpan): boolean {
+    for (let at = from - this.origin; at < to - this.origin; at++) {
+      if (this.readings[at]! > 0) return true;
+    }
+    return false;
+  }
+
+  /** How many of these minutes have each heart rate. Valid until the next call. */
+  histogram({ from, to }: MinuteSpan): { minutes: number; byBpm: Int32Array } {
+    const { bpm, origin } = this;
+    const byBpm = this.byBpm.fill(0);
+    for (let at = from - origin; at < to - origin; at++) byBpm[bpm[at]!]!++;
+    return { minutes: to - from - byBpm[0]!, byBpm };
+  }
+
+  private clear(): void {
+    const { size } = this;
+    if (size > this.bpm.length) {
+      this.bpm = new Uint8Array(size * 2);
+      this.state = new Uint8Array(size * 2);
+      this.sums = new Float64Array(size * 2);
+      this.readings = new Int32Array(size * 2);
+    }
+    this.state.fill(0, 0, size);
+    this.sums.fill(0, 0, size);
+    this.readings.fill(0, 0, size);
+  }
+
+  private markStates(): void {
+    const { origin, size, state } = this;
+    const { sleeps, workouts } = this.sources;
+    for (const { from, to } of spansTouching(sleeps, origin, origin + size)) {
+      state.fill(ASLEEP, Math.max(0, from - origin), to - origin);
+    }
+    for (const { from, to } of spansTouching(workouts, origin - COOL_DOWN_MINUTES, origin + size)) {
+      this.mark(IN_WORKOUT, from, to);
+      this.mark(AFTER_WORKOUT, to, to + COOL_DOWN_MINUTES);
+      this.mark(WORKOUT_EDGE, from, from + 1);
+      this.mark(WORKOUT_EDGE, to, to + 1);
+    }
+  }
+
+  private mark(bit: number, from: number, to: number): void {
+    const { origin, state } = this;
+    const end = Math.min(this.size, to - origin);
+    for (let at = Math.max(0, from - origin); at < end; at++) state[at]! |= bit;
+  }
+
+  private addReadings(): void {
+    const { packs } = this.sources;
+    const start = this.origin * MINUTE;
+    const end = start + this.size * MINUTE;
+    const firstDay = utcDayOf(start);
+    const lastDay = utcDayOf(end);
+    for (let at = firstWhere(packs, (pack) => pack.utcDay >= firstDay); at < packs.length; at++) {
+      const { utcDay, runs } = packs[at]!;
+      if (utcDay > lastDay) break;
+      for (const run of runs) if (run.type === 'hr') this.addRun(run, start, end);
+    }
+  }
+
+  private addRun({ starts, ends, values }: SampleRun, start: number, end: number): void {
+    const { sums, readings } = this;
+    const { now } = this.sources;
+    const after = firstAtLeast(starts, end);
+    for (let index = firstAtLeast(starts, start); index < after; index++) {
+      if (ends[index]! > now) continue;
+      const at = ((starts[index]! - start) / MINUTE) | 0;
+      sums[at]! += values[index]!;
+      readings[at]!++;
+    }
+  }
+
+  private averageAndHold(): void {
+    const { size, bpm, state, sums, readings } = this;
+    const future = Math.min(size, Math.ceil(this.sources.now / MINUTE) - this.origin);
+    let held = 0;
+    let heldUntil = -1;
+    for (let at = 0; at < size; at++) {
+      const count = readings[at]!;
+      if (count > 0) {
+        held = round(count === 1 ? sums[at]! : sums[at]! / count);
+        heldUntil = at + HOLD_MINUTES;
+      } else if (at > heldUntil || at >= future || state[at]! & WORKOUT_EDGE) {
+        held = 0;
+      }
+      bpm[at] = held;
+    }
+  }
+}

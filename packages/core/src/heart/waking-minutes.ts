@@ -1,0 +1,68 @@
+import { AFTER_WORKOUT, ASLEEP, IN_WORKOUT, type MinuteGrid } from './minute-grid';
+import { zoneFloor, zoneOf } from './zones';
+
+/** Outside workouts, sitting with a high pulse is not exercise. */
+const ACTIVE_ABOVE_RESTING = 40;
+/** By zone. An easy minute outside a workout weighs a quarter of one inside. */
+const ACTIVITY_WEIGHTS = [0, 0.25, 2, 3, 4, 5];
+
+/** What some stretch's waking minutes outside workouts come to. */
+export interface Tally {
+  minutes: number;
+  /** The minute after the last of them. */
+  until: number;
+  withHr: number;
+  activity: number;
+  /** Of the calm minutes that have heart rate. */
+  calmMinutes: number;
+  calmBeats: number;
+}
+
+/** Reads a day's grid against that day's zones. */
+export class WakingMinutes {
+  private readonly activeFrom: number;
+  private readonly calmBelow: number;
+
+  constructor(
+    private readonly grid: MinuteGrid,
+    private readonly maxHeartRate: number,
+    restingHr: number | null,
+  ) {
+    const gate = restingHr === null ? 1 : Math.ceil(restingHr + ACTIVE_ABOVE_RESTING);
+    this.activeFrom = Math.max(gate, zoneFloor(1, maxHeartRate));
+    this.calmBelow = Math.max(gate, zoneFloor(2, maxHeartRate));
+  }
+
+  isCalm(minute: number): boolean {
+    const { origin, state, bpm } = this.grid;
+    const at = minute - origin;
+    return !(state[at]! & (ASLEEP | IN_WORKOUT | AFTER_WORKOUT)) && bpm[at]! < this.calmBelow;
+  }
+
+  tally(from: number, to: number): Tally {
+    const { origin, state, bpm } = this.grid;
+    const { activeFrom, calmBelow } = this;
+    const end = to - origin;
+    let minutes = 0;
+    let last = from - origin - 1;
+    let withHr = 0;
+    let activity = 0;
+    let calmMinutes = 0;
+    let calmBeats = 0;
+    for (let at = from - origin; at < end; at++) {
+      const bits = state[at]!;
+      if (bits & (ASLEEP | IN_WORKOUT)) continue;
+      minutes++;
+      last = at;
+      const beats = bpm[at]!;
+      if (beats === 0) continue;
+      withHr++;
+      if (beats >= activeFrom) activity += ACTIVITY_WEIGHTS[zoneOf(beats, this.maxHeartRate)]!;
+      if (beats < calmBelow && !(bits & AFTER_WORKOUT)) {
+        calmMinutes++;
+        calmBeats += beats;
+      }
+    }
+    return { minutes, until: origin + last + 1, withHr, activity, calmMinutes, calmBeats };
+  }
+}
