@@ -1,4 +1,11 @@
 packages: [apps/*, packages/*]
 nodeLinker: hoisted
 verifyDepsBeforeRun: install
-ignoredBuiltDependencies: [esbuild, '@shopify/react-native-skia', unrs-resolver]
+ignoredBuiltDependencies:
+  [
+    esbuild,
+    '@ast-grep/lang-kotlin',
+    '@ast-grep/lang-swift',
+    '@shopify/react-native-skia',
+    unrs-resolver,
+  ]

@@ -1,15 +1,116 @@
 import type { ExpoConfig } from 'expo/config';
 
+const name = 'Recovery Tracker';
+const appId = process.env.APP_ID ?? 'com.example.recoverytracker';
+// Both stores share one number, because the server retires builds by one number.
+const build = Number(process.env.APP_BUILD ?? 1);
+if (!Number.isInteger(build) || build < 1) {
+  throw new Error(`APP_BUILD must be a whole number from 1 up, not "${process.env.APP_BUILD}".`);
+}
+
+const canvas = '#000000';
+const cameraPermission = 'Scans food barcodes and photographs blood test results.';
+
+const healthConnectPermissions = [
+  'HEART_RATE_VARIABILITY',
+  'RESTING_HEART_RATE',
+  'HEART_RATE',
+  'RESPIRATORY_RATE',
+  'OXYGEN_SATURATION',
+  'STEPS',
+  'SLEEP',
+  'EXERCISE',
+  'BLOOD_PRESSURE',
+  'BLOOD_GLUCOSE',
+  'MENSTRUATION',
+  'HEALTH_DATA_HISTORY',
+].map((type) => `android.permission.health.READ_${type}`);
+
+const unusedAndroidPermissions = [
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+].map((permission) => `android.permission.${permission}`);
+
+const healthKit = {
+  background: false,
+  NSHealthShareUsageDescription:
+    'Reads your heart, sleep, breathing, activity and other vitals to work out your scores on this iPhone. They are never sold or used for advertising.',
+  // The App Store asks for this text whenever HealthKit is linked. Only the watch app writes.
+  NSHealthUpdateUsageDescription: 'Saves the workouts that you record on your watch to Health.',
+};
+
+const widgets = {
+  bundleIdentifier: `${appId}.widget`,
+  groupIdentifier: `group.${appId}`,
+  widgets: [
+    {
+      name: 'Scores',
+      displayName: 'Scores',
+      description: 'Recovery, strain and sleep at a glance.',
+      ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+    },
+  ],
+};
+
 const config: ExpoConfig = {
-  name: 'Recovery Tracker',
+  name,
   slug: 'recovery-tracker',
   version: '0.1.0',
-  scheme: 'recoverytracker',
+  // Google sign-in returns to the app through the app id as a scheme.
+  scheme: ['recoverytracker', appId],
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false } }], 'expo-sqlite'],
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: String(build),
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    versionCode: build,
+    allowBackup: false,
+    permissions: healthConnectPermissions,
+    blockedPermissions: unusedAndroidPermissions,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: canvas,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    // Plugins edit in reverse order, so the first has the last word.
+    './plugins/without-push.ts',
+    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-sqlite',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: canvas },
+    ],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Its backup rules also keep the database out of Android's phone-to-phone transfer.
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        photosPermission: 'Attaches a photo that you choose to a blood test result.',
+        microphonePermission: false,
+      },
+    ],
+    ['@kingstinct/react-native-healthkit', healthKit],
+    'react-native-health-connect',
+    ['expo-widgets', widgets],
+    '@bacons/apple-targets',
+  ],
   experiments: { reactCompiler: true },
-  extra: { build: 1 },
+  extra: { build },
 };
 
 export default config;
