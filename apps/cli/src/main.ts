@@ -1,10 +1,13 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { serveCommand } from './serve-command';
 
 program
   .name('recovery-tracker')
   .description('Scores health data and serves the app.')
   .configureOutput({ outputError: (message) => fail(message.replace(/^error: /, '')) });
+
+program.addCommand(serveCommand);
 
 function fail(message: string): void {
   // A message can quote a file, whose control characters must not reach the terminal.

@@ -21,7 +21,7 @@ export const receipt = z.discriminatedUnion('store', [
     /** The same of the renewal info, which alone tells of a grace period. */
     signedRenewalInfo: z.optional(token(32_768)),
   }),
-  z.object({ store: z.literal('google'), purchaseToken: token(2048) }),
+  z.object({ store: z.literal('google'), purchaseToken: token(2048).check(z.regex(/^[^.]/)) }),
   /** The device makes up `purchaseId`; sending it again restores that purchase and adds no time. */
   z.object({ store: z.literal('local'), purchaseId: z.uuid(), plan }),
 ]);

@@ -1,3 +1,5 @@
+import type { Route } from '@recovery/contract';
+import type { Request } from 'express';
 import { en } from 'zod/locales';
 import type * as z from 'zod/mini';
 import { Refusal } from './refusal';
@@ -14,4 +16,12 @@ export function parse<Schema extends z.ZodMiniType>(
   const [issue] = result.error.issues;
   const field = issue?.path.join('.') || undefined;
   throw new Refusal('invalid_request', issue?.message ?? 'The request is not valid.', field);
+}
+
+export function parseInput(route: Route, request: Request) {
+  const parts = (['params', 'query', 'body'] as const).map((part) => {
+    const schema = route[part];
+    return [part, typeof schema === 'object' ? parse(schema, request[part]) : undefined];
+  });
+  return Object.fromEntries(parts);
 }

@@ -1,0 +1,36 @@
+import type { User } from '@recovery/contract';
+import { eq } from 'drizzle-orm';
+import { users } from '../auth/schema';
+import type { Database } from '../db/database';
+import { notSignedIn } from '../http/refusal';
+
+const { id, authSubject, email, birthYear, createdAt, aiConsentAt, units } = users;
+export const userColumns = { id, authSubject, email, birthYear, createdAt, aiConsentAt, units };
+
+/** No row means that the session or the account has just ended. */
+export function toUser(row?: Pick<typeof users.$inferSelect, keyof typeof userColumns>): User {
+  if (!row) throw notSignedIn();
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    aiConsent: row.aiConsentAt !== null,
+    aiConsentAt: row.aiConsentAt?.toISOString() ?? null,
+  };
+}
+
+/** A transaction that takes its turn with the account's other writes and with its deletion. */
+export function withAccountLocked<Result>(
+  db: Database,
+  userId: string,
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (transaction) => {
+    const found = await transaction
+      .select({ id })
+      .from(users)
+      .where(eq(id, userId))
+      .for('no key update');
+    if (found.length === 0) throw notSignedIn();
+    return work(transaction);
+  });
+}

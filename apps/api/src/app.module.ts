@@ -1,0 +1,30 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
+import { AttachmentsModule } from './attachments/attachments.module';
+import { AuthModule } from './auth/auth.module';
+import { DATABASE, type Database } from './db/database';
+import { EntitlementsModule } from './entitlements/entitlements.module';
+import { RateLimitModule } from './rate-limit/rate-limited';
+import { SETTINGS, type Settings } from './settings';
+import { StatusModule } from './status/status.module';
+
+@Module({
+  imports: [
+    AccountModule,
+    AttachmentsModule,
+    AuthModule,
+    EntitlementsModule,
+    RateLimitModule,
+    StatusModule,
+  ],
+})
+export class AppModule {
+  /** Any module can inject SETTINGS and DATABASE. */
+  static using(settings: Settings, db: Database): DynamicModule {
+    const providers = [
+      { provide: SETTINGS, useValue: settings },
+      { provide: DATABASE, useValue: db },
+    ];
+    return { module: AppModule, global: true, providers, exports: providers };
+  }
+}

@@ -1,0 +1,21 @@
+import { fileURLToPath } from 'node:url';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Settings } from '../settings';
+
+export type Database = PgDatabase<PgQueryResultHKT>;
+export const DATABASE = Symbol('database');
+
+export interface Connection {
+  db: Database;
+  close(): Promise<void>;
+}
+
+/** The build copies the folder, so this path holds from dist/chunks too. */
+const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url));
+
+/** Opens Postgres if DATABASE_URL is set, else the embedded database, and migrates it. */
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Connection> {
+  return DATABASE_URL
+    ? (await import('./postgres')).openPostgres(DATABASE_URL, migrationsFolder)
+    : (await import('./embedded')).openEmbedded(DATA_DIR, migrationsFolder);
+}

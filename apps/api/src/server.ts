@@ -1,0 +1,60 @@
+import 'reflect-metadata';
+import type { Server } from 'node:http';
+import { NestFactory } from '@nestjs/core';
+import { ExpressAdapter } from '@nestjs/platform-express';
+import { AppModule } from './app.module';
+import { openDatabase, type Connection, type Database } from './db/database';
+import { baseApp } from './http/base-app';
+import { sendError } from './http/send-error';
+import { isProduction, SetupError, type Settings } from './settings';
+
+export interface RunningServer extends Connection {
+  url: string;
+}
+
+/** How long requests in flight get to finish when the server stops. */
+const DRAIN_MS = 5000;
+
+async function createApp(settings: Settings, db: Database, webDirectory?: string) {
+  const origins = settings.ALLOWED_ORIGINS;
+  const express = baseApp({ webDirectory, origins, https: isProduction(settings) });
+  express.set('trust proxy', settings.PROXY_HOPS ?? 0);
+  const app = await NestFactory.create(AppModule.using(settings, db), new ExpressAdapter(express), {
+    abortOnError: false,
+    bodyParser: false,
+    logger: false,
+  });
+  return app.useGlobalFilters({
+    catch: (error, host) => sendError(error, host.switchToHttp().getResponse()),
+  });
+}
+
+/** Opens and migrates the database, then serves the API and, if given its folder, the web app. */
+export async function startServer(
+  settings: Settings,
+  webDirectory?: string,
+): Promise<RunningServer> {
+  const { db, close } = await openDatabase(settings);
+  try {
+    const app = await createApp(settings, db, webDirectory);
+    const { HOST, PORT } = settings;
+    const server: Server = await app.listen(PORT, HOST).catch((error) => {
+      const reason =
+        error.code === 'EADDRINUSE' ? 'it is in use. Choose another with --port.' : error.message;
+      throw new SetupError(`Cannot listen on ${HOST} port ${PORT}: ${reason}`);
+    });
+    return {
+      url: await app.getUrl(),
+      db,
+      async close() {
+        const cutOff = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+        await app.close();
+        clearTimeout(cutOff);
+        await close();
+      },
+    };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,33 @@
+import { Controller, Inject } from '@nestjs/common';
+import { routes, type RemoteConfig } from '@recovery/contract';
+import { sql } from 'drizzle-orm';
+import { googleClientIds } from '../auth/google-identity';
+import { DATABASE, type Database } from '../db/database';
+import { Endpoint } from '../http/endpoint';
+import { Refusal } from '../http/refusal';
+import { isProduction, SETTINGS, type Settings } from '../settings';
+
+@Controller()
+export class StatusController {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(DATABASE) private readonly db: Database,
+  ) {}
+
+  @Endpoint(routes.config)
+  config(): RemoteConfig {
+    return {
+      minSupportedBuild: this.settings.MIN_SUPPORTED_BUILD,
+      googleClientIds: googleClientIds(this.settings),
+      localBilling: !isProduction(this.settings),
+    };
+  }
+
+  @Endpoint(routes.health)
+  async health() {
+    await this.db.execute(sql`select 1`).catch(() => {
+      throw new Refusal('unavailable', 'The server cannot reach its database.');
+    });
+    return { status: 'ok' };
+  }
+}
