@@ -71,6 +71,10 @@ export function tidyZones(history: readonly ZoneChange[]): ZoneChange[] {
     .filter((change, at, all) => change.zone !== all[at - 1]?.zone);
 }
 
+/** The zone in a history, oldest first, at an instant. The first also covers all earlier time. */
+export const zoneAt = (history: readonly ZoneChange[], instant: number): string | undefined =>
+  (history.filter((change) => change.from <= instant).at(-1) ?? history[0])?.zone;
+
 /** The first minute after `low` whose offset differs from that at `low`; `high` has one. */
 function findChange(offsetAt: OffsetAt, low: number, high: number): number {
   const before = offsetAt(low);

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { AppProviders } from '@/features/shell/app-providers';
+import { StorageProvider } from '@/features/storage/storage-provider';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
@@ -9,7 +10,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <StorageProvider accountId="local" birthYear={1990}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </StorageProvider>
     </AppProviders>
   );
 }

@@ -36,7 +36,11 @@ export const openDatabase = (name: string) =>
     return database;
   });
 
-export const closeDatabase = (name: string) => oneAtATime(() => closeIfOpen(name));
+export const closeAccountData = (accountId: string) =>
+  oneAtATime(async () => {
+    await closeIfOpen(sampleFile(accountId));
+    await closeIfOpen(accountFile(accountId));
+  });
 
 export const deleteDatabase = (name: string) =>
   oneAtATime(async () => {

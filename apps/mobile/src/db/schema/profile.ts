@@ -13,8 +13,8 @@ export const profile = sqliteTable('profile', {
   aiConsentAt: instant(),
   /** The member has been asked for access to this phone's health store. */
   healthConnected: flag(),
-  /** When sample data was switched on, or null while it is off. */
-  sampleSince: instant(),
+  /** The sample member's home zone while sample data is on, else null. */
+  sampleZone: text(),
 });
 
 export type Profile = typeof profile.$inferSelect;

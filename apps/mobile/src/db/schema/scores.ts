@@ -36,7 +36,7 @@ export const corrections = sqliteTable('corrections', {
 
 /** Which of a day's figures the member has had on screen. */
 export const seenScores = sqliteTable('seen_scores', {
-  date: date().primaryKey(),
+  day: integer().primaryKey(),
   recovery: flag(),
   sleep: flag(),
 });

@@ -83,7 +83,7 @@ CREATE TABLE `profile` (
 	`ai_consent` integer DEFAULT false NOT NULL,
 	`ai_consent_at` integer,
 	`health_connected` integer DEFAULT false NOT NULL,
-	`sample_since` integer
+	`sample_zone` text
 );
 --> statement-breakpoint
 CREATE TABLE `imports` (
@@ -163,7 +163,7 @@ CREATE TABLE `scoring` (
 );
 --> statement-breakpoint
 CREATE TABLE `seen_scores` (
-	`date` text PRIMARY KEY NOT NULL,
+	`day` integer PRIMARY KEY NOT NULL,
 	`recovery` integer DEFAULT false NOT NULL,
 	`sleep` integer DEFAULT false NOT NULL
 );

@@ -1,0 +1,124 @@
+import { DAY, type Span, utcDayOf } from '@recovery/core';
+import { eq } from 'drizzle-orm';
+import type { Queries } from '@/db/database';
+import { syncPositions } from '@/db/schema';
+import type { HealthSource, HealthType } from '@/platform/health/health-source';
+import { readDays, storeDays } from './read-days';
+import { daysHolding } from './record-index';
+
+/** Enough for 90 days of load history behind each of the last 30 days. */
+const historyDays = 126;
+const firstReadDays = 14;
+/** Read on every sync, as stores rewrite these days and do not always report it. */
+const unsettledDays = 3;
+
+export interface SyncContext {
+  source: HealthSource;
+  db: Queries;
+  /** Runs a transaction at a time when no scoring is under way. */
+  write(work: (tx: Queries) => Promise<void>): Promise<void>;
+  now: number;
+  hidesDenial: boolean;
+}
+
+type Position = typeof syncPositions.$inferSelect;
+
+const daysFrom = (first: number, last: number) =>
+  Array.from({ length: Math.max(0, last - first + 1) }, (_, at) => first + at);
+
+/** Neighbouring days as runs of at most `size`, newest first. */
+function runsOf(days: Iterable<number>, size: number): number[][] {
+  const runs: number[][] = [];
+  for (const day of [...days].sort((a, b) => b - a)) {
+    const run = runs.at(-1);
+    if (run && run.length < size && run[0] === day + 1) run.unshift(day);
+    else runs.push([day]);
+  }
+  return runs;
+}
+
+/** Keeps one type of a health store's records stored, a whole UTC day at a time. */
+export class TypeSync {
+  private position!: Position;
+  private firstReadable = -Infinity;
+
+  constructor(
+    private readonly type: HealthType,
+    private readonly context: SyncContext,
+  ) {}
+
+  /** Reads the last days and each day that changed. The cursor moves once they are stored. */
+  async readRecent(): Promise<void> {
+    const { source, db, now } = this.context;
+    const [stored] = await db.select().from(syncPositions).where(eq(syncPositions.type, this.type));
+    // The cursor is taken before any records, so a record that arrives meanwhile is not missed.
+    const { cursor, changed, staleIds, expired } = await this.collectChanges(
+      stored?.cursor ?? null,
+    );
+    this.firstReadable = Math.ceil(((await source.earliestReadable(this.type)) ?? -Infinity) / DAY);
+
+    const today = utcDayOf(now);
+    const goalDay = stored?.goalDay ?? today - historyDays + 1;
+    const resumes = stored && !expired;
+    const recentFrom = resumes
+      ? Math.min(stored.newestDay, today) - unsettledDays + 1
+      : Math.max(today - firstReadDays + 1, this.firstReadable);
+    const stale = await daysHolding(db, this.type, staleIds);
+    const touched = changed.flatMap(({ start, end }) =>
+      daysFrom(Math.max(utcDayOf(start), goalDay), Math.min(utcDayOf(end), today)),
+    );
+
+    await this.read(new Set([...daysFrom(recentFrom, today), ...touched, ...stale]), stale);
+    const oldestDay = resumes ? stored.oldestDay : recentFrom;
+    await this.save({ type: this.type, cursor, goalDay, oldestDay, newestDay: today });
+  }
+
+  /** Days of history that may be read and are not stored yet. */
+  get daysLeft(): number {
+    const { oldestDay, goalDay } = this.position;
+    return Math.max(0, oldestDay - Math.max(goalDay, this.firstReadable));
+  }
+
+  async readEarlier(days: number): Promise<void> {
+    const { oldestDay } = this.position;
+    const from = oldestDay - Math.min(days, this.daysLeft);
+    await this.read(daysFrom(from, oldestDay - 1), []);
+    await this.save({ ...this.position, oldestDay: from });
+  }
+
+  private async collectChanges(from: string | null) {
+    const pages = [await this.context.source.readChanges(this.type, from)];
+    while (pages.at(-1)!.hasMore) {
+      pages.push(await this.context.source.readChanges(this.type, pages.at(-1)!.cursor));
+    }
+    const news = from === null ? [] : pages;
+    return {
+      cursor: pages.at(-1)!.cursor,
+      expired: news.some((page) => page.expired),
+      changed: news.flatMap((page): Span[] => page.changed),
+      staleIds: news.flatMap((page) => page.staleIds),
+    };
+  }
+
+  /** Where a denial looks like no data, only a day with a reported deletion may be emptied. */
+  private async read(days: Iterable<number>, withDeletions: number[]): Promise<void> {
+    const { source, write, hidesDenial } = this.context;
+    const readable = [...days].filter((day) => day >= this.firstReadable);
+    // A watch can give 17,000 heart rates a day.
+    for (const run of runsOf(readable, this.type === 'hr' ? 4 : 28)) {
+      const found = await readDays(source, this.type, run[0]!, run.at(-1)!);
+      const clearable = hidesDenial ? run.filter((day) => withDeletions.includes(day)) : run;
+      await write((tx) => storeDays(tx, found, clearable));
+    }
+  }
+
+  private async save(position: Position): Promise<void> {
+    await this.context.write(async (tx) => {
+      await tx
+        .insert(syncPositions)
+        .values(position)
+        .onConflictDoUpdate({ target: syncPositions.type, set: position });
+    });
+    this.position = position;
+  }
+}

@@ -1,0 +1,51 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { LoadingState } from '@/components/loading-state';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useColors } from '@/theme';
+
+export function OpeningScreen() {
+  return (
+    <View style={[styles.opening, { backgroundColor: useColors().canvas }]}>
+      <LoadingState label="Opening your data" />
+    </View>
+  );
+}
+
+export function OpenElsewhereScreen() {
+  return (
+    <Screen title="Open in another tab" width="form">
+      <EmptyState
+        icon="copy-outline"
+        title="One tab at a time"
+        message="Your data is in use in another tab or window. Close that one and this one will open by itself."
+      />
+    </Screen>
+  );
+}
+
+interface FailureProps {
+  accountId: string;
+  error: unknown;
+  onRetry(): void;
+}
+
+export function StorageFailureScreen({ error, onRetry }: FailureProps) {
+  return (
+    <Screen title="Something went wrong" width="form">
+      <ErrorState
+        title="Your data did not open"
+        message="Nothing has been deleted. Try again, or export a copy to keep it safe."
+        // In a browser, SQLite cannot be started twice in one page.
+        onRetry={Platform.OS === 'web' ? () => window.location.reload() : onRetry}
+      />
+      <Text selectable variant="caption" color="textTertiary" align="center">
+        {error instanceof Error ? error.message : String(error)}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ opening: { flex: 1, justifyContent: 'center' } });
