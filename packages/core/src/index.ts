@@ -41,3 +41,26 @@ export {
   type TargetPlan,
 } from './strain/target-plan';
 export { STRESS_WEIGHTS, USUAL_STRESS } from './stress/stress';
+export {
+  debtAfterNaps,
+  type DebtOutlook,
+  leftAfterNaps,
+  projectDebt,
+  type SlippingUsual,
+  slippingUsual,
+} from './sleep-outlook/debt-outlook';
+export { nextBedtime } from './sleep-outlook/next-bedtime';
+export {
+  type PlacedNight,
+  placeNight,
+  SHORTEST_CORRECTED_NIGHT,
+} from './sleep-outlook/place-night';
+export { type ClockWindow, type Rhythm, weekRhythm } from './sleep-outlook/rhythm';
+export {
+  FEWEST_USUAL_NIGHTS,
+  type SleepDay,
+  type UsualNight,
+  usualNight,
+  type UsualStages,
+  usualStages,
+} from './sleep-outlook/usual-night';
