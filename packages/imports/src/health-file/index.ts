@@ -1,2 +1,2 @@
-export type { HealthData, HealthFile } from './health-file';
+export { type HealthData, type HealthFile, toHealthFile } from './health-file';
 export { parseHealthFile } from './parse-health-file';
