@@ -1,13 +1,17 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { scoreCommand } from './score/score-command';
 import { serveCommand } from './serve-command';
 
 program
   .name('recovery-tracker')
   .description('Scores health data and serves the app.')
-  .configureOutput({ outputError: (message) => fail(message.replace(/^error: /, '')) });
+  .addCommand(serveCommand)
+  .addCommand(scoreCommand);
 
-program.addCommand(serveCommand);
+for (const command of [program, ...program.commands]) {
+  command.configureOutput({ outputError: (message) => fail(message.replace(/^error: /, '')) });
+}
 
 function fail(message: string): void {
   // A message can quote a file, whose control characters must not reach the terminal.

@@ -1,3 +1,4 @@
+export { inflateWith } from './apple/read-export-zip';
 export { ImportError } from './import-error';
 export type { ByteSource } from './read/byte-source';
 export {

@@ -8,7 +8,7 @@ import { sampleMember, type SampleOptions } from '../src/sample';
 import { type ExportContent, exportXml } from './export-xml';
 
 /** A day of the sample member with its unread records. */
-const BYTES_A_DAY = 648_000;
+const BYTES_A_DAY = 590_000;
 
 export function sampleContent(options: SampleOptions): ExportContent {
   const { days, zones, birthYear } = sampleMember(options);

@@ -1,10 +1,20 @@
-import { type FileEntry, Reader, ZipReader } from '@zip.js/zip.js/lib/zip-core-custom.js';
+import {
+  configure,
+  type FileEntry,
+  Reader,
+  ZipReader,
+} from '@zip.js/zip.js/lib/zip-core-custom.js';
 import { ImportError } from '../import-error';
 import { LIMITS } from '../limits';
 import { bytesOf, type ByteSource, type ReadOptions } from '../read/byte-source';
 import type { HealthImport } from '../read/health-import';
 import { OtherXmlError } from './export-handler';
 import { readExportXml } from './read-export-xml';
+
+/** Replaces the platform's `DecompressionStream` for every zip read from now on. */
+export function inflateWith(Inflater: new (format: string) => ReadableWritablePair): void {
+  configure({ DecompressionStream: Inflater });
+}
 
 class SourceReader extends Reader<ByteSource> {
   constructor(private readonly file: ByteSource) {

@@ -19,10 +19,15 @@ export interface DayPlan {
   nextBedtime: number;
   nap?: Span;
   workout?: Omit<Session, 'at' | 'minutes'> & Span;
+  /** Brisk walks that are no workout. */
+  errands: Span[];
   /** A stretch of raised pulse at rest. */
   tension?: Span;
   /** How run down the body is: about 0 on a usual day, 1 in the bad week, below 0 when fresh. */
   wear: number;
+  /** The day's levels, which follow wear only loosely. */
+  restingPulse: number;
+  hrv: number;
 }
 
 /** Monday first. */
@@ -100,6 +105,7 @@ export class Life {
       return { start, end: start + minutes * MINUTE };
     };
     const ill = isBadWeek(day);
+    const wear = this.wear(day, night);
     const home = !isFlightDay(day);
     const naps = home && dice.chance(ill ? 0.6 : weekday(day) === 6 ? 0.5 : 0.03);
     const tense = home && weekday(day) < 5 && dice.chance(ill ? 0.9 : 0.4);
@@ -110,14 +116,17 @@ export class Life {
       nap: naps ? spanAt(dice.between(14.5, 15.5), dice.whole(20, 50)) : undefined,
       workout: this.workout(day),
       tension: tense ? spanAt(dice.between(9, 15), dice.whole(60, 150)) : undefined,
-      wear: this.wear(day, night) + dice.around(0, 0.14),
+      errands: [9.5, 13.5, 16.5].map((hour) => spanAt(dice.around(hour, 0.2), dice.whole(0, 30))),
+      wear,
+      restingPulse: dice.around(53 + 4.2 * wear, 1.5),
+      hrv: dice.around(62 - 14 * wear, 5),
     };
   }
 
   private night(day: number): Span {
     const dice = this.dice(day, 'night');
     const weekend = weekday(day) >= 5;
-    const late = (weekend ? 0.7 : 0) + (isBadWeek(day) ? 1.1 : 0) + (dice.chance(0.07) ? 1.2 : 0);
+    const late = (weekend ? 0.7 : 0) + (isBadWeek(day) ? 0.7 : 0) + (dice.chance(0.07) ? 1.2 : 0);
     return {
       start: this.clock(day, dice.around(-1.1, 0.35) + late),
       end: this.clock(day, dice.around(weekend ? 7.8 : 6.8, 0.25)),
@@ -138,7 +147,7 @@ export class Life {
     const trained = this.workout(day - 1);
     const load = trained ? ((trained.end - trained.start) / HOUR) * (trained.effort - 0.5) : 0;
     const shortfall = 7.8 - (night.end - night.start) / HOUR;
-    const lag = isFlightDay(day - 1) ? 0.6 : isFlightDay(day - 2) ? 0.3 : 0;
-    return (isBadWeek(day) ? 0.8 : 0) + lag + (load - 0.11) + 0.15 * shortfall;
+    const lag = isFlightDay(day - 1) ? 0.4 : isFlightDay(day - 2) ? 0.2 : 0;
+    return (isBadWeek(day) ? 0.6 : 0) + lag + (load - 0.11) + 0.1 * shortfall;
   }
 }

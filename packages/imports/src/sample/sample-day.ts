@@ -10,7 +10,6 @@ const MAX_PULSE = 184;
 const within = (span: Span | undefined, time: number) =>
   span !== undefined && time >= span.start && time < span.end;
 const tenth = (value: number) => round(value * 10) / 10;
-const restingPulse = ({ wear }: DayPlan) => 53 + 6 * wear;
 
 function reading(type: SampleType, value: number, start: number, source = APPLE_WATCH): Sample {
   return { type, value, start, end: start, source };
@@ -42,11 +41,11 @@ function stages({ night, wear }: DayPlan, dice: Dice): SleepRecord[] {
 }
 
 function pulseAt(plan: DayPlan, time: number): number {
-  const { night, nap, workout, tension } = plan;
-  const resting = restingPulse(plan);
+  const { night, nap, workout, tension, errands, restingPulse: resting } = plan;
   if (within(nap, time)) return resting + 4;
   if (time < night.end) return resting - 2 + (8 * (night.end - time)) / (night.end - night.start);
   const calm = resting + 16 + 3 * Math.sin(time / HOUR) + (within(tension, time) ? 11 : 0);
+  if (!within(workout, time) && errands.some((walk) => within(walk, time))) return resting + 49;
   if (!workout || time < workout.start) return calm;
   const working = workout.effort * MAX_PULSE;
   if (time >= workout.end)
@@ -68,8 +67,8 @@ function heartRate(plan: DayPlan, dice: Dice, everyMinute: boolean): Sample[] {
 
 function vitals(plan: DayPlan, life: Life, dice: Dice): Sample[] {
   const { day, night, nextBedtime, tension, wear } = plan;
-  const hrv = (level: number, time: number): Sample => ({
-    ...reading('hrv', tenth(level * (1 - 0.24 * wear) * dice.around(1, 0.09)), time),
+  const hrv = (share: number, time: number): Sample => ({
+    ...reading('hrv', tenth(share * plan.hrv * dice.around(1, 0.09)), time),
     method: 'sdnn',
   });
   const asleep = (minutes: number) => every(minutes, night.start + 40 * MINUTE, night.end);
@@ -78,12 +77,12 @@ function vitals(plan: DayPlan, life: Life, dice: Dice): Sample[] {
   const breathing = dice.around(14.4 + 1.1 * wear, 0.2);
   const oxygen = dice.around(96.8 - wear, 0.4);
   return [
-    ...asleep(75).map((time) => hrv(62, time)),
-    ...awake.map((time) => hrv(within(tension, time) ? 34 : 45, time)),
+    ...asleep(75).map((time) => hrv(1, time)),
+    ...awake.map((time) => hrv(within(tension, time) ? 0.55 : 0.72, time)),
     ...asleep(45).map((time) => reading('resp', tenth(dice.around(breathing, 0.5)), time)),
     ...asleep(60).map((time) => reading('spo2', round(dice.around(oxygen, 0.6)), time)),
     {
-      ...reading('rhr', round(restingPulse(plan)), life.clock(day, 0.1)),
+      ...reading('rhr', round(plan.restingPulse), life.clock(day, 0.1)),
       end: life.clock(day, 22),
       provisional: true,
     },

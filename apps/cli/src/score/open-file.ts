@@ -1,0 +1,38 @@
+import { type FileHandle, open } from 'node:fs/promises';
+import type { ByteSource } from '@recovery/imports';
+
+const CAUSES: Partial<Record<string, string>> = {
+  ENOENT: 'there is no such file',
+  EACCES: 'permission was denied',
+};
+
+/** `fs.openAsBlob` would do, but Node 20 gets the size of a file over 4 GB wrong. */
+function fileSource(handle: FileHandle, size: number): ByteSource {
+  return {
+    size,
+    slice: (start, end) => ({
+      async arrayBuffer() {
+        const bytes = new Uint8Array(Math.max(0, end - start));
+        const { bytesRead } = await handle.read(bytes, 0, bytes.length, start);
+        return bytesRead === bytes.length ? bytes.buffer : bytes.buffer.slice(0, bytesRead);
+      },
+    }),
+  };
+}
+
+/** Opens a file, or a pipe, for as long as `use` takes. */
+export async function withFile<T>(path: string, use: (file: ByteSource) => Promise<T>): Promise<T> {
+  const handle = await open(path).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot open ${path}: ${CAUSES[error.code ?? ''] ?? error.message}.`);
+  });
+  try {
+    const stats = await handle.stat();
+    if (stats.isDirectory()) {
+      throw new Error(`${path} is a folder: give the export's zip, or the XML file inside it.`);
+    }
+    if (stats.isFile()) return await use(fileSource(handle, stats.size));
+    return await use(new Blob([await handle.readFile()]));
+  } finally {
+    await handle.close();
+  }
+}

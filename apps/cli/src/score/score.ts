@@ -1,0 +1,43 @@
+import { scoreDays } from '@recovery/core';
+import { type HealthImport, inflateWith, offsetsFor, readHealthData } from '@recovery/imports';
+import { withFile } from './open-file';
+import { parseScoreFlags, type ScoreFlags } from './score-options';
+import { scoreReport } from './score-report';
+import { ThreadedInflater } from './threaded-inflater';
+
+/** Age only sets the heart-rate zones, so a file without heart rate scores the same at any age. */
+function birthYearFor(data: HealthImport, asked: number | undefined, now: number): number {
+  const birthYear = asked ?? data.birthYear;
+  if (birthYear !== undefined && birthYear > new Date(now).getUTCFullYear()) {
+    throw new Error(`The birth year ${birthYear} is later than the days being scored.`);
+  }
+  const needed = !data.maxHeartRate && data.summary.types.some(([kind]) => kind === 'hr');
+  if (birthYear === undefined && needed) {
+    throw new Error(
+      'The file has no usable date of birth, which heart-rate zones need: add --birth-year.',
+    );
+  }
+  return birthYear ?? NaN;
+}
+
+function scoreAll(data: HealthImport, askedBirthYear: number | undefined, now: number) {
+  const member = {
+    birthYear: birthYearFor(data, askedBirthYear, now),
+    maxHeartRate: data.maxHeartRate,
+    offsets: offsetsFor(data, now),
+  };
+  return scoreDays({ packs: data.packs, member, now }).scores.filter((day) => day.hasRecords);
+}
+
+export async function score(path: string, flags: ScoreFlags): Promise<void> {
+  const asked = parseScoreFlags(flags);
+  inflateWith(ThreadedInflater);
+  const data = await withFile(path, (file) => readHealthData(file, { zone: asked.zone }));
+  const now = asked.now ?? data.summary.lastEnd;
+  const days = now === undefined ? [] : scoreAll(data, asked.birthYear, now);
+  const { zones, zoneBasis, summary } = data;
+  const output = flags.json
+    ? JSON.stringify({ days, summary: { ...summary, zones, zoneBasis } })
+    : scoreReport(days, data);
+  process.stdout.write(`${output}\n`);
+}

@@ -1,0 +1,54 @@
+import { LONGEST_RECORD_DAYS } from '@recovery/core';
+import type { HealthImport, ImportSummary, RecordKind } from './read/health-import';
+
+type Reason = keyof ImportSummary['leftOut'];
+
+const KINDS: Record<RecordKind, string> = {
+  hr: 'Heart rate',
+  hrv: 'Heart rate variability',
+  rhr: 'Resting heart rate',
+  resp: 'Breathing rate',
+  spo2: 'Blood oxygen',
+  steps: 'Steps',
+  bp_sys: 'Systolic blood pressure',
+  bp_dia: 'Diastolic blood pressure',
+  glucose: 'Blood glucose',
+  cycle: 'Cycle',
+  sleep: 'Sleep',
+  workouts: 'Workouts',
+};
+
+const REASONS: Record<Reason, string> = {
+  otherTypes: 'Types that are not used',
+  repeated: 'Exact repeats',
+  implausible: 'Readings outside the plausible range',
+  noLength: 'Records of no length',
+  tooLong: `Records longer than ${LONGEST_RECORD_DAYS} days`,
+  unreadable: 'Unreadable time, value or unit',
+};
+
+type Described = Pick<HealthImport, 'summary' | 'zones' | 'zoneBasis'>;
+
+function describeZone({ zones, zoneBasis }: Described): string {
+  const names = [...new Set(zones.map(({ zone }) => zone))].join(', ');
+  if (zoneBasis === 'file') return `Days follow the time zones in the file: ${names}.`;
+  const origin = {
+    asked: 'as asked',
+    device: 'the zone of this device',
+    printed: 'the offset at which it was exported',
+  }[zoneBasis];
+  return `The file names no time zone, so days follow ${names}, ${origin}.`;
+}
+
+/** An import's summary in words, for the app and the command alike. */
+export function describeImport(data: Described) {
+  const { types, sources, leftOut } = data.summary;
+  return {
+    types: types.map(([kind, count]): [string, number] => [KINDS[kind], count]),
+    sources,
+    leftOut: (Object.keys(REASONS) as Reason[])
+      .map((reason): [string, number] => [REASONS[reason], leftOut[reason]])
+      .filter(([, count]) => count > 0),
+    zone: describeZone(data),
+  };
+}
