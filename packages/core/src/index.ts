@@ -64,3 +64,4 @@ export {
   type UsualStages,
   usualStages,
 } from './sleep-outlook/usual-night';
+export { type AgainstUsual, strainInputs, stressInputs } from './explain/day-inputs';

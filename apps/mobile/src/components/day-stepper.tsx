@@ -11,8 +11,14 @@ import { Row } from './row';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+interface Props extends DayChoice {
+  today: string;
+  /** Only the three icons, for a header whose title names the day. */
+  compact?: boolean;
+}
+
 /** Steps a day back or on; its middle opens a calendar for a far date. */
-export function DayStepper({ today, ...choice }: DayChoice & { today: string }) {
+export function DayStepper({ today, compact, ...choice }: Props) {
   const { date, first, last, onChange } = choice;
   const colors = useColors();
   const [picking, setPicking] = useState(false);
@@ -34,12 +40,18 @@ export function DayStepper({ today, ...choice }: DayChoice & { today: string }) 
       <Touchable
         aria-label={`${label}, choose a day`}
         onPress={() => setPicking(true)}
-        style={styles.day}
+        style={[styles.day, !compact && styles.wide]}
       >
-        <Icon name="calendar-clear-outline" size={15} />
-        <Text variant="strong" aria-live="polite" style={styles.label}>
-          {label}
-        </Text>
+        <Icon
+          name="calendar-clear-outline"
+          size={compact ? 18 : 15}
+          color={compact ? 'text' : undefined}
+        />
+        {!compact && (
+          <Text variant="strong" aria-live="polite" style={styles.label}>
+            {label}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         icon="chevron-forward"
@@ -64,12 +76,12 @@ export function DayStepper({ today, ...choice }: DayChoice & { today: string }) 
 const styles = StyleSheet.create({
   stepper: { borderRadius: radius.card, gap: 0 },
   day: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     borderRadius: radius.control,
   },
+  wide: { flex: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from './figure';
 import { Row } from './row';
@@ -8,6 +9,8 @@ interface Stat {
   value: string | number;
   unit?: string;
   note?: string;
+  /** Stands beside the figure, such as an arrow. */
+  after?: ReactNode;
   /** Set on the figure. */
   testID?: string;
 }
@@ -16,10 +19,13 @@ interface Stat {
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
   return (
     <Row wrap gap="md" align="flex-start">
-      {stats.map(({ label, note, ...figure }) => (
+      {stats.map(({ label, note, after, ...figure }) => (
         <View key={label} style={styles.stat}>
           <Text variant="label">{label}</Text>
-          <Figure {...figure} />
+          <Row wrap gap="xs">
+            <Figure {...figure} />
+            {after}
+          </Row>
           {note ? <Text variant="caption">{note}</Text> : null}
         </View>
       ))}

@@ -19,7 +19,7 @@ const preferred = (a: Candidate, b: Candidate) =>
   b.validDays - a.validDays ||
   byName(a, b);
 
-function statusOf(z: number): Comparison['status'] {
+export function statusOf(z: number): Comparison['status'] {
   if (Math.abs(z) < 1) return 'usual';
   return z > 0 ? 'above' : 'below';
 }

@@ -1,5 +1,7 @@
-import { Screen } from '@/components/screen';
+import { useLocalSearchParams } from 'expo-router';
+import { TodayScreen } from '@/features/today/today-screen';
 
 export default function TodayRoute() {
-  return <Screen title="Today" />;
+  const { date } = useLocalSearchParams<{ date?: string }>();
+  return <TodayScreen date={date} />;
 }

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ScoreDetailScreen } from '@/features/score-detail/score-detail-screen';
+
+export default function ScoreRoute() {
+  const { kind, date } = useLocalSearchParams<{ kind: string; date?: string }>();
+  return <ScoreDetailScreen kind={kind} date={date} />;
+}

@@ -1,0 +1,11 @@
+import { EmptyState } from '@/components/empty-state';
+
+export function EmptyDay() {
+  return (
+    <EmptyState
+      icon="calendar-clear-outline"
+      title="Nothing recorded"
+      message="There is no health data for this day. Step to another, or choose one from the calendar."
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { AgainstUsual } from '@recovery/core';
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { StatRow } from '@/components/stat-row';
+import { Text } from '@/components/text';
+import type { ColorRole } from '@/theme';
+import { DeviationArrow } from './deviation-arrow';
+import { deviationOf, statusWords, type Measure } from './input-words';
+import { RangeChart } from './range-chart';
+
+interface Props {
+  measure: Measure;
+  reading: AgainstUsual;
+  /** What the day's value is called: "Today", or "That day" for an earlier one. */
+  dayLabel: string;
+  notes: readonly string[];
+  color?: ColorRole;
+  /** Replaces the range chart. */
+  chart?: ReactNode;
+}
+
+/** One input of a score: the day's value, the usual one, the deviation and where they came from. */
+export function InputCard({ measure, reading, dayLabel, notes, color = 'text', chart }: Props) {
+  const { title, unit, format } = measure;
+  const { difference, text } = deviationOf(measure, reading);
+  return (
+    <Card aria-label={title}>
+      <CardTitle
+        title={title}
+        status={statusWords[reading.status]}
+        marked={reading.status !== 'usual'}
+      />
+      <StatRow
+        stats={[
+          { label: dayLabel, value: format(reading.today), unit, testID: 'today' },
+          { label: 'Usual', value: format(reading.usual), unit, testID: 'usual' },
+          {
+            label: 'Deviation',
+            value: text,
+            testID: 'deviation',
+            after: <DeviationArrow difference={difference} />,
+          },
+        ]}
+      />
+      {chart ?? <RangeChart measure={measure} reading={reading} color={color} />}
+      <Text variant="caption" color="textTertiary">
+        {notes.join(' ')}
+      </Text>
+    </Card>
+  );
+}
+
+export function MissingInputCard({
+  title,
+  reason,
+  advice,
+}: Record<'title' | 'reason' | 'advice', string>) {
+  return (
+    <Card aria-label={title}>
+      <CardTitle title={title} status={reason} />
+      <Text variant="caption">{advice}</Text>
+    </Card>
+  );
+}
+
+function CardTitle({ title, status, marked }: { title: string; status: string; marked?: boolean }) {
+  return (
+    <Row spread wrap>
+      <Text variant="heading" heading={3}>
+        {title}
+      </Text>
+      <Badge label={status} color={marked ? 'text' : undefined} />
+    </Row>
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  CALIBRATION_DAYS,
+  type Comparison,
+  type DayScore,
+  type RecoveryInput,
+} from '@recovery/core';
+import { formatDuration, formatNumber, formatSigned, plural } from '@/components/format';
+
+/** How an input is named and how its values are written. */
+export interface Measure {
+  title: string;
+  /** As it reads in the middle of a sentence. */
+  name: string;
+  unit?: string;
+  /** A value as shown. Differences are taken between these, so that the figures agree. */
+  shown: (value: number) => number;
+  format: (value: number) => string;
+}
+
+const toTenth = (value: number) => Math.round(value * 10) / 10;
+const tenths = { shown: toTenth, format: (value: number) => formatNumber(value, 1) };
+const whole = { shown: Math.round, format: (value: number) => formatNumber(value) };
+
+export const measures = {
+  hrv: { title: 'HRV', name: 'HRV', unit: 'ms', ...tenths },
+  rhr: { title: 'Resting heart rate', name: 'resting heart rate', unit: 'bpm', ...tenths },
+  sleep: { title: 'Sleep', name: 'sleep', shown: Math.round, format: formatDuration },
+  load: { title: 'Recent load', name: 'recent load', ...whole },
+  dayLoad: { title: 'Load', name: 'load', ...whole },
+  workouts: { title: 'Workout load', name: 'workout load', ...whole },
+  activity: { title: 'Activity load', name: 'activity load', ...whole },
+  calmHr: { title: 'Calm heart rate', name: 'calm heart rate', unit: 'bpm', ...whole },
+  calmHrv: { title: 'Calm HRV', name: 'calm HRV', unit: 'ms', ...whole },
+} satisfies Record<string, Measure>;
+
+export const recoveryInputs: readonly RecoveryInput[] = ['hrv', 'rhr', 'sleep', 'load'];
+
+export const withUnit = ({ format, unit }: Measure, value: number) =>
+  unit ? `${format(value)} ${unit}` : format(value);
+
+export function deviationOf(
+  measure: Measure,
+  { today, usual }: Pick<Comparison, 'today' | 'usual'>,
+) {
+  const difference = toTenth(measure.shown(today) - measure.shown(usual));
+  const size = Math.abs(difference);
+  const sign = difference > 0 ? '+' : difference < 0 ? '−' : '';
+  return { difference, size, text: sign + measure.format(size) };
+}
+
+export const statusWords = { usual: 'Usual', above: 'Above usual', below: 'Below usual' } as const;
+
+const windowWords: Record<Comparison['window'], string> = {
+  overnight: 'overnight',
+  allDay: 'over the 24 hours to this morning',
+  reported: 'its figure for the day',
+  previousDay: 'the day before, as its figure for the day keeps changing',
+  measured: 'time asleep',
+  estimated: 'estimated from time in bed',
+  lastThreeDays: 'The average load of the three days before',
+  calmMinutes: 'calm minutes',
+};
+
+/** Where a recovery input came from and what its baseline rests on. */
+export function inputNotes(
+  score: DayScore,
+  input: RecoveryInput,
+  comparison: Comparison,
+): string[] {
+  const { window, method, validDays, floored, mad } = comparison;
+  const source = comparison.source ?? (input === 'sleep' ? score.sleep?.source : undefined);
+  const origin =
+    input === 'rhr' && window === 'overnight'
+      ? 'Estimated from the lowest quarter of your overnight heart rate'
+      : [source, method?.toUpperCase(), windowWords[window]].filter(Boolean).join(' · ');
+  const days = plural(validDays, input === 'sleep' ? 'night' : 'day');
+  const early = validDays < CALIBRATION_DAYS ? ' so far' : '';
+  const notes = [`${origin}. Usual is the median of ${days}${early}.`];
+  if (floored) notes.push(floorNote(measures[input], mad));
+  return notes;
+}
+
+export const floorNote = (measure: Measure, mad: number) =>
+  `Your values barely vary, so a floor of ${withUnit(measure, mad)} stands in for their variation and keeps small changes small.`;
+
+/** Why a recovery input has no value. `seenLately` is whether it had one in the last 30 days. */
+export function missingInput(score: DayScore, input: RecoveryInput, seenLately: boolean) {
+  if (input === 'load') {
+    return {
+      reason: 'No recent load',
+      advice: 'None of the three days before had a workout or enough heart rate.',
+    };
+  }
+  if (input === 'sleep') {
+    const ignored = score.correction?.kind === 'ignore';
+    return ignored
+      ? { reason: 'Night ignored', advice: 'You chose to leave this night out.' }
+      : {
+          reason: 'No night recorded',
+          advice: 'Wear your watch to bed, or track sleep with your phone.',
+        };
+  }
+  return missingReading(measures[input].name, score.hasWatch, seenLately);
+}
+
+export function missingReading(name: string, hasWatch: boolean, seenLately: boolean) {
+  if (seenLately)
+    return { reason: 'No reading', advice: `Your watch recorded no ${name} in time for this day.` };
+  if (!hasWatch)
+    return { reason: 'Needs a watch', advice: `A phone alone does not measure ${name}.` };
+  return {
+    reason: 'Not shared by your watch',
+    advice: `Your watch shares heart rate but not ${name}. Check what its app may write to your health store.`,
+  };
+}
+
+/** "+14 points". */
+export const pointsText = (points: number) =>
+  `${formatSigned(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;

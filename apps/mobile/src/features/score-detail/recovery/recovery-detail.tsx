@@ -1,0 +1,60 @@
+import { HowItsScored } from '@/components/how-its-scored';
+import { Section } from '@/components/section';
+import { TwoColumns } from '@/components/two-columns';
+import { dayLabelOf, type DetailProps } from '../detail-props';
+import { InputCard, MissingInputCard } from '../input-card';
+import { inputNotes, measures, missingInput, recoveryInputs } from '../input-words';
+import { ScoreChanges } from '../score-changes';
+import { PartsCard } from './parts-card';
+import { recoverySteps } from './recovery-steps';
+import { RecoverySummary } from './recovery-summary';
+
+export function RecoveryDetail({ score, earlier, now }: DetailProps) {
+  const cards = recoveryInputs.map((input) => {
+    const comparison = score.inputs[input];
+    if (!comparison) {
+      const seenLately = earlier.some((day) => day.inputs[input]);
+      return (
+        <MissingInputCard
+          key={input}
+          title={measures[input].title}
+          {...missingInput(score, input, seenLately)}
+        />
+      );
+    }
+    return (
+      <InputCard
+        key={input}
+        measure={measures[input]}
+        reading={comparison}
+        dayLabel={dayLabelOf(score, now)}
+        notes={inputNotes(score, input, comparison)}
+      />
+    );
+  });
+
+  return (
+    <TwoColumns
+      left={
+        <>
+          <RecoverySummary score={score} />
+          <ScoreChanges date={score.date} figure="recovery" />
+          {score.recovery !== null && (
+            <Section title="How it adds up">
+              <PartsCard score={score} />
+            </Section>
+          )}
+          <HowItsScored steps={recoverySteps(score)} />
+        </>
+      }
+      right={
+        <Section
+          title="Against your usual"
+          note="Each line runs from your lowest to your highest of 30 days. The thicker part counts as usual."
+        >
+          {cards}
+        </Section>
+      }
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import type { DayScore } from '@recovery/core';
+import { Line, Rect } from 'react-native-svg';
+import { ChartFrame } from '@/components/chart/chart-frame';
+import { ChartLabel } from '@/components/chart/chart-label';
+import { linearScale } from '@/components/chart/scale';
+import { formatNumber, plural } from '@/components/format';
+import { Legend } from '@/components/legend';
+import { useColors, wash } from '@/theme';
+
+const top = 18;
+const floor = 104;
+
+interface Props {
+  score: DayScore;
+  /** The loads that the day is ranked against, ascending. */
+  history: readonly number[];
+  dayLabel: string;
+}
+
+/** The earlier days from lightest to heaviest, with this one standing in its place among them. */
+export function LoadDistribution({ score, history, dayLabel }: Props) {
+  const colors = useColors();
+  const lighter = history.filter((load) => load < score.load).length;
+  const heaviest = Math.max(score.load, ...history);
+  const y = linearScale([0, Math.max(1, heaviest)], [floor, top]);
+  const summary = `A load of ${formatNumber(score.load)} is more than ${lighter} of your last ${plural(history.length, 'recorded day')}, which range from ${formatNumber(history[0] ?? 0)} to ${formatNumber(history.at(-1) ?? 0)}.`;
+
+  function draw(width: number) {
+    const ownWidth = Math.max(10, width / (history.length + 1));
+    const slot = (width - ownWidth) / history.length;
+    const gap = slot * 0.3;
+    const ownX = lighter * slot;
+    const middle = ownX + ownWidth / 2;
+    const anchor = middle < 40 ? 'start' : middle > width - 40 ? 'end' : 'middle';
+    const bar = (x: number, size: number, from: number, to: number, fill: string) => (
+      <Rect
+        key={`${x} ${fill}`}
+        x={x + gap / 2}
+        y={Math.min(y(to), floor - 2)}
+        width={size - gap}
+        height={Math.max(y(from) - y(to), from > 0 ? 0 : 2)}
+        rx={1.5}
+        fill={fill}
+      />
+    );
+    return (
+      <>
+        {history.map((load, index) =>
+          bar(
+            index * slot + (index < lighter ? 0 : ownWidth),
+            slot,
+            0,
+            load,
+            wash(colors.textTertiary, index < lighter ? 0.75 : 0.35),
+          ),
+        )}
+        <Line
+          x1={middle}
+          x2={middle}
+          y1={top - 2}
+          y2={y(score.load)}
+          stroke={colors.strain}
+          strokeDasharray="2 3"
+        />
+        {bar(ownX, ownWidth, 0, score.load, colors.strain)}
+        {score.activityLoad > 0 && bar(ownX, ownWidth, 0, score.activityLoad, colors.zone5)}
+        <ChartLabel
+          x={{ start: ownX, middle, end: ownX + ownWidth }[anchor]}
+          y={11}
+          anchor={anchor}
+          color="strain"
+        >
+          {dayLabel}
+        </ChartLabel>
+        <ChartLabel x={0} y={floor + 16} anchor="start">
+          Lightest day
+        </ChartLabel>
+        <ChartLabel
+          x={width}
+          y={floor + 16}
+          anchor="end"
+        >{`Heaviest, ${formatNumber(heaviest)}`}</ChartLabel>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ChartFrame height={floor + 20} summary={summary}>
+        {draw}
+      </ChartFrame>
+      <Legend
+        items={[
+          { label: `Workouts ${formatNumber(score.workoutLoad)}`, color: 'strain' },
+          { label: `Activity ${formatNumber(score.activityLoad)}`, color: 'zone5' },
+        ]}
+      />
+    </>
+  );
+}

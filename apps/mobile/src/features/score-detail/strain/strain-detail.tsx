@@ -1,0 +1,97 @@
+import { dayOfDate, loadHistory, strainInputs } from '@recovery/core';
+import { Badge } from '@/components/badge';
+import { Column } from '@/components/column';
+import { formatNumber, plural } from '@/components/format';
+import { HowItsScored } from '@/components/how-its-scored';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { TwoColumns } from '@/components/two-columns';
+import { dayLabelOf, isUnderWay, type DetailProps } from '../detail-props';
+import { InputCard, MissingInputCard } from '../input-card';
+import { measures } from '../input-words';
+import { LoadDistribution } from './load-distribution';
+import { StrainGauge } from './strain-gauge';
+import { strainMeaning, strainSteps } from './strain-steps';
+import { TargetSection } from './target-section';
+import { WorkoutsSection } from './workouts-section';
+
+export function StrainDetail(props: DetailProps) {
+  const { score, digests, now } = props;
+  const history = loadHistory(digests, dayOfDate(score.date));
+  return (
+    <TwoColumns
+      left={
+        <>
+          <Column gap="sm">
+            <Text variant="label" color="strain">
+              {isUnderWay(score, now) ? 'Strain so far' : 'Strain'}
+            </Text>
+            <StrainGauge score={score} size="hero" />
+            {score.strainCalibrating && <Badge label="Calibrating" />}
+            <Text color="textSecondary">{strainMeaning(score, history)}</Text>
+          </Column>
+          <TargetSection {...props} />
+          <WorkoutsSection {...props} />
+          <HowItsScored steps={strainSteps(score, history)} />
+        </>
+      }
+      right={<Inputs {...props} history={history} />}
+    />
+  );
+}
+
+function Inputs({ score, earlier, now, history }: DetailProps & { history: number[] }) {
+  const { load, workouts, activity } = strainInputs(score, history, earlier);
+  const shared = { dayLabel: dayLabelOf(score, now), color: 'strain' } as const;
+  return (
+    <Section
+      title="Against your usual"
+      note={
+        isUnderWay(score, now) ? 'Today is still going, and is set against whole days.' : undefined
+      }
+    >
+      {load ? (
+        <InputCard
+          {...shared}
+          measure={measures.dayLoad}
+          reading={load}
+          chart={<LoadDistribution score={score} history={history} dayLabel={shared.dayLabel} />}
+          notes={[
+            `Each grey bar is one of your last ${plural(history.length, 'recorded day')}, and usual is their median.`,
+          ]}
+        />
+      ) : (
+        <MissingInputCard
+          title={measures.dayLoad.title}
+          reason="No earlier days"
+          advice={`Workouts add ${formatNumber(score.workoutLoad)} and activity ${formatNumber(score.activityLoad)}. A usual appears after your first recorded day.`}
+        />
+      )}
+      {workouts && (
+        <InputCard
+          {...shared}
+          measure={measures.workouts}
+          reading={workouts}
+          notes={['Usual is the median of your days with a workout in the 30 before.']}
+        />
+      )}
+      {!score.hasWatch && (
+        <MissingInputCard
+          title={measures.activity.title}
+          reason="Needs a watch"
+          advice="Effort outside workouts is read from your heart rate, which a phone alone does not measure."
+        />
+      )}
+      {score.hasWatch && activity && (
+        <InputCard
+          {...shared}
+          measure={measures.activity}
+          reading={activity}
+          notes={[
+            'From your heart rate outside workouts. Usual is the median of the 30 days before.',
+          ]}
+        />
+      )}
+    </Section>
+  );
+}

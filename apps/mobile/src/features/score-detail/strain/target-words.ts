@@ -1,0 +1,79 @@
+import {
+  planTarget,
+  similarWorkout,
+  type DayScore,
+  type TargetOption,
+  type TargetPlan,
+} from '@recovery/core';
+import { formatDate } from '@/components/format';
+import { isUnderWay, type DetailProps } from '../detail-props';
+
+export const targetLabel = ({ recovery, strainTargetLow, strainTargetHigh }: DayScore) =>
+  `${recovery === null ? 'Default target' : 'Target'} ${strainTargetLow}–${strainTargetHigh}`;
+
+const span = ({ fromMinutes, toMinutes }: TargetOption) =>
+  fromMinutes === toMinutes ? `${toMinutes}` : `${fromMinutes}–${toMinutes}`;
+
+/** "35–60 more minutes in zone 2, or 20–40 in zone 3". */
+function listOptions(options: readonly TargetOption[], amount: (option: TargetOption) => string) {
+  return options
+    .map((option, index) => {
+      const unit = index > 0 ? '' : option.toMinutes === 1 ? ' more minute' : ' more minutes';
+      return `${amount(option)}${unit} in zone ${option.zone}`;
+    })
+    .join(', or ');
+}
+
+function planWords({ state, obstacle, options }: TargetPlan): {
+  headline: string;
+  detail?: string;
+} {
+  switch (state) {
+    case 'below':
+      return { headline: listOptions(options, span) };
+    case 'reached': {
+      const room = listOptions(options, ({ toMinutes }) => `${toMinutes}`);
+      return {
+        headline: 'Target reached',
+        detail: room ? `There is room for ${room}.` : 'Any more would pass it.',
+      };
+    }
+    case 'passed':
+      return { headline: 'Target passed', detail: 'Keep the rest of the day easy.' };
+    case 'outOfReach':
+      return {
+        headline: 'Target out of reach today',
+        detail:
+          obstacle === 'time'
+            ? 'Too little of the day is left, and there is no need to chase it.'
+            : 'Your past days are so alike that strain jumps over this band. Go by feel.',
+      };
+  }
+}
+
+/** How a day that is over went. */
+export function targetOutcome({
+  counts,
+  strain,
+  strainTargetLow,
+  strainTargetHigh,
+}: DayScore): string {
+  if (!counts) return 'Too little was recorded to judge this day';
+  if (strain < strainTargetLow) return 'Finished below the target';
+  return strain > strainTargetHigh ? 'Finished above the target' : 'Finished on target';
+}
+
+/** What to do about the day's target or, once the day is over, how it went. */
+export function targetAdvice({ score, earlier, digests, now }: Omit<DetailProps, 'calendar'>) {
+  if (!isUnderWay(score, now)) return { headline: targetOutcome(score), options: [] };
+  const plan = planTarget(score, digests, now);
+  const workouts = earlier.flatMap(({ date, workouts }) =>
+    workouts.map((workout) => ({ ...workout, date })),
+  );
+  const example = similarWorkout(plan, workouts);
+  const words = planWords(plan);
+  const like =
+    example &&
+    `About the size of your ${example.minutes} minutes of ${example.activity} on ${formatDate(example.date)}.`;
+  return { headline: words.headline, detail: like ?? words.detail, options: plan.options };
+}

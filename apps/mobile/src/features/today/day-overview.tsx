@@ -1,0 +1,55 @@
+import type { DayScore } from '@recovery/core';
+import { formatList } from '@/components/format';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { Row } from '@/components/row';
+import { TwoColumns } from '@/components/two-columns';
+import { useCalendar } from '@/features/scores/use-member';
+import { openDetail } from './open-detail';
+import { RecoveryBlock } from './recovery-block';
+import { ReserveCard } from './reserve-card';
+import { SleepCard } from './sleep-card';
+import { StrainCard } from './strain-card';
+import { StressCard } from './stress-card';
+
+export function DayOverview({ score }: { score: DayScore }) {
+  const calendar = useCalendar();
+  return (
+    <TwoColumns
+      gap="md"
+      left={
+        <>
+          <RecoveryBlock score={score} />
+          <StrainCard score={score} />
+        </>
+      }
+      right={
+        <>
+          <Row wrap gap="md" align="stretch">
+            <SleepCard score={score} />
+            <ReserveCard score={score} />
+          </Row>
+          <StressCard score={score} calendar={calendar} />
+          <ListCard>
+            <ListRow
+              icon="pulse"
+              title="Vitals"
+              subtitle={vitalsSummary(score)}
+              onPress={() => openDetail('/vitals', score.date)}
+            />
+          </ListCard>
+        </>
+      }
+    />
+  );
+}
+
+/** "3 usual and 1 above". */
+function vitalsSummary({ inputs, vitals }: DayScore): string {
+  const readings = [inputs.hrv, inputs.rhr, ...Object.values(vitals)];
+  const counts = ['usual', 'above', 'below'].flatMap((status) => {
+    const { length } = readings.filter((reading) => reading?.status === status);
+    return length > 0 ? `${length} ${status}` : [];
+  });
+  return counts.length > 0 ? formatList(counts) : 'Heart, breathing and blood oxygen';
+}

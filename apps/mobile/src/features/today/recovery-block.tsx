@@ -1,0 +1,63 @@
+import type { DayScore } from '@recovery/core';
+import { StyleSheet } from 'react-native';
+import { noValue } from '@/components/format';
+import { StatRow } from '@/components/stat-row';
+import { Touchable } from '@/components/touchable';
+import { DeviationArrow } from '@/features/score-detail/deviation-arrow';
+import { deviationOf, measures, type Measure } from '@/features/score-detail/input-words';
+import { RecoverySummary } from '@/features/score-detail/recovery/recovery-summary';
+import { radius, space } from '@/theme';
+import { CardLabel } from './card-label';
+import { openDetail } from './open-detail';
+
+const shownInputs = [
+  ['hrv', 'HRV'],
+  ['rhr', 'Resting HR'],
+  ['load', 'Recent load'],
+] as const;
+
+/** The ring and the inputs behind it. Sleep, the fourth, has a card of its own. */
+export function RecoveryBlock({ score }: { score: DayScore }) {
+  const stats = shownInputs.map(([input, label]) => {
+    const comparison = score.inputs[input];
+    if (!comparison) {
+      const needsWatch = input !== 'load' && !score.hasWatch;
+      return { label, value: noValue, note: needsWatch ? 'Needs a watch' : 'Not recorded' };
+    }
+    const measure: Measure = measures[input];
+    const { difference } = deviationOf(measure, comparison);
+    return {
+      label,
+      value: measure.format(comparison.today),
+      unit: measure.unit,
+      note: `usual ${measure.format(comparison.usual)}`,
+      after: (
+        <DeviationArrow
+          difference={difference}
+          color={comparison.status === 'usual' ? 'textTertiary' : 'text'}
+        />
+      ),
+    };
+  });
+
+  return (
+    <Touchable
+      testID="recovery-card"
+      onPress={() => openDetail('/score/recovery', score.date)}
+      style={styles.block}
+    >
+      <RecoverySummary score={score} label={<CardLabel title="Recovery" />} />
+      <StatRow stats={stats} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    gap: space.lg,
+    padding: space.sm,
+    margin: -space.sm,
+    marginBottom: -space.xs,
+    borderRadius: radius.card,
+  },
+});

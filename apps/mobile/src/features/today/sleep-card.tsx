@@ -1,0 +1,55 @@
+import type { DayScore, Night } from '@recovery/core';
+import { Card } from '@/components/card';
+import { StackedBar } from '@/components/chart/stacked-bar';
+import { formatDuration, noValue } from '@/components/format';
+import { Text } from '@/components/text';
+import { CardLabel } from './card-label';
+import { openDetail } from './open-detail';
+import { tile } from './tile';
+
+function againstUsual({ sleep, usualSleepMin, correction }: DayScore): string {
+  if (!sleep) return correction?.kind === 'ignore' ? 'Night ignored' : 'No night recorded';
+  const difference = sleep.asleep - (usualSleepMin ?? sleep.asleep);
+  if (difference === 0) return 'Your usual';
+  return `${formatDuration(difference)} ${difference > 0 ? 'above' : 'below'} usual`;
+}
+
+function StagesBar({ night }: { night: Night | null }) {
+  const stages = [
+    { name: 'Deep', value: night?.deep ?? 0, color: 'stageDeep' },
+    { name: 'Light', value: night?.light ?? 0, color: 'stageLight' },
+    { name: 'REM', value: night?.rem ?? 0, color: 'stageRem' },
+    { name: 'Awake', value: night?.awake ?? 0, color: 'stageAwake' },
+  ] as const;
+  if (!night?.staged)
+    return (
+      <StackedBar
+        summary="No sleep stages"
+        parts={[{ value: night?.asleep ?? 0, color: 'stageLight' }]}
+      />
+    );
+  return (
+    <StackedBar
+      summary={stages.map(({ name, value }) => `${name} ${formatDuration(value)}`).join(', ')}
+      parts={stages}
+    />
+  );
+}
+
+export function SleepCard({ score }: { score: DayScore }) {
+  const { sleep, sleepDebtMin, debtNights } = score;
+  const lines = [againstUsual(score)];
+  if (sleep?.kind === 'estimated') lines.push('Estimated from time in bed');
+  if (debtNights.some(({ asleep }) => asleep !== null))
+    lines.push(sleepDebtMin > 0 ? `Debt ${formatDuration(sleepDebtMin)}` : 'No debt');
+  return (
+    <Card testID="sleep-card" onPress={() => openDetail('/sleep', score.date)} style={tile}>
+      <CardLabel title="Sleep" color="sleep" />
+      <Text variant="large" color={sleep ? 'text' : 'textTertiary'} testID="sleep-duration">
+        {sleep ? formatDuration(sleep.asleep) : noValue}
+      </Text>
+      <StagesBar night={sleep} />
+      <Text variant="caption">{lines.join('\n')}</Text>
+    </Card>
+  );
+}

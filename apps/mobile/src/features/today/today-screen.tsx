@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { DayStepper } from '@/components/day-stepper';
+import { formatDate, shiftDate } from '@/components/format';
+import { IconButton } from '@/components/icon-button';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { useHeldQuery } from '@/components/use-held-query';
+import { useHealthActions, useHealthStatus } from '@/features/health/use-health';
+import { EmptyDay } from '@/features/score-detail/empty-day';
+import { useDayScore } from '@/features/scores/use-scores';
+import { DayOverview } from './day-overview';
+import { HealthNotices } from './health-notices';
+import { NoData } from './no-data';
+import { ShownDayNotice } from './shown-day-notice';
+import { useViewedDay } from './use-viewed-day';
+
+function heading(date: string, today: string) {
+  const subtitle = formatDate(date, 'EEE d MMMM');
+  if (date === today) return { title: 'Today', subtitle };
+  if (date === shiftDate(today, -1)) return { title: 'Yesterday', subtitle };
+  return { title: formatDate(date, 'd MMM'), subtitle: formatDate(date, 'EEEE, yyyy') };
+}
+
+export function TodayScreen({ date }: { date?: string }) {
+  const day = useViewedDay(date);
+  const { hasData } = useHealthStatus();
+  const { refresh } = useHealthActions();
+  const score = useHeldQuery(useDayScore(day.date));
+
+  const actions = (
+    <>
+      {hasData && <DayStepper {...day} compact />}
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => router.push('/settings')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      {...heading(day.date, day.today)}
+      width="dashboard"
+      action={actions}
+      onRefresh={refresh}
+    >
+      <HealthNotices />
+      {hasData ? (
+        <>
+          <ShownDayNotice date={day.date} />
+          <QueryState query={score} empty={<EmptyDay />}>
+            {(scores) => <DayOverview score={scores} />}
+          </QueryState>
+        </>
+      ) : (
+        <NoData />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { dateOfDay, dayOfDate } from '@recovery/core';
+import { router } from 'expo-router';
+import { useShownDay } from '@/features/scores/use-shown-day';
+
+const isDate = (text: string) =>
+  Number.isInteger(dayOfDate(text)) && dateOfDay(dayOfDate(text)) === text;
+
+/**
+ * The day that a screen shows: its `date` parameter or, when that is missing or no day so far, the
+ * day that the app opens on. The result can be spread into a `DayStepper`.
+ */
+export function useViewedDay(asked: string | undefined) {
+  const shown = useShownDay();
+  const { today } = shown;
+  const date = asked && isDate(asked) && asked <= today ? asked : shown.date;
+  return {
+    date,
+    today,
+    first: shown.first ?? today,
+    last: shown.reason === 'lastRecorded' ? shown.date : today,
+    // Without a parameter the screen follows the clock into the next day.
+    onChange: (next: string) => router.setParams({ date: next === shown.date ? undefined : next }),
+  };
+}
