@@ -7,7 +7,7 @@ import { ListRow } from '../list-row';
 import { TextBox, type TextBoxProps } from './text-box';
 
 /** The part of a `form.Field` that holds text. */
-export interface TypedField {
+interface TypedField {
   state: { value: string; meta: { errors: readonly ({ message: string } | undefined)[] } };
   handleChange(text: string): void;
   handleBlur(): void;

@@ -4,8 +4,9 @@ import { formatNumber } from '../format/numbers';
 
 // Schemas that turn a field's text into its value, with messages for the member.
 
-/** `read` gives the value, or a message in `{ problem }`. */
-function typed<Value>(read: (text: string) => { value: Value } | { problem: string }) {
+type Reading<Value> = { value: Value } | { problem: string };
+
+function typed<Value>(read: (text: string) => Reading<Value>) {
   return z.pipe(
     z.string(),
     z.transform((input: string, context) => {
@@ -18,17 +19,17 @@ function typed<Value>(read: (text: string) => { value: Value } | { problem: stri
 }
 
 export const textInput = (whenEmpty: string) =>
-  typed((text) => (text ? { value: text } : { problem: whenEmpty }));
+  typed<string>((text) => (text ? { value: text } : { problem: whenEmpty }));
 
 export const optionalTextInput = typed((text) => ({ value: text || null }));
 
-export interface NumberRule {
+interface NumberRule {
   min: number;
   max: number;
   whole?: boolean;
 }
 
-export function readNumber(text: string, rule: NumberRule) {
+function readNumber(text: string, rule: NumberRule): Reading<number> {
   const readings = numberReadings(text);
   const inRange = readings.filter((value) => value >= rule.min && value <= rule.max);
   // "1,000" and "1.000" are a thousand where only whole numbers are asked for.
@@ -53,7 +54,7 @@ export const optionalNumberInput = (rule: NumberRule) =>
 export const numberText = (value: number | null) => (value === null ? '' : String(value));
 
 /** Minutes from midnight, from "23:40", "2340", "7.05", "7" or "11:40 pm". */
-export const clockInput = typed((text) => {
+export const clockInput = typed<number>((text) => {
   const [, hours, minutes = '0', half] =
     /^(\d\d?)(?:[:.,h ]?(\d\d))?\s*(?:([ap])m?)?$/i.exec(text) ?? [];
   const hour = Number(hours);

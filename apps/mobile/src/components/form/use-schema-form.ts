@@ -24,7 +24,7 @@ export function useSchemaForm<Typed, Parsed>({
   const form = useForm({
     defaultValues: initial,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema as StandardSchemaV1<Typed, Parsed> },
+    validators: { onDynamic: schema as StandardSchemaV1<Typed, unknown> },
     // A removed or hidden field can leave an old error, which must not block the next check.
     canSubmitWhenInvalid: true,
     onSubmit: ({ value }) => saving.mutateAsync(value).catch(() => undefined),
