@@ -36,6 +36,15 @@ export const openDatabase = (name: string) =>
     return database;
   });
 
+/** Lends the account's database as it is, without migrating it, to save what it holds. */
+export const rescueDatabase = (accountId: string, work: (db: Database) => Promise<void>) =>
+  oneAtATime(async () => {
+    const name = accountFile(accountId);
+    await closeIfOpen(name);
+    const database = createDatabase(name, await connect(name));
+    await work(database).finally(database.close);
+  });
+
 export const closeAccountData = (accountId: string) =>
   oneAtATime(async () => {
     await closeIfOpen(sampleFile(accountId));

@@ -12,7 +12,7 @@ import type { Queries } from '@/db/database';
 import { deletePacks, putPacks } from '@/features/scores/pack-store';
 import { addRecordZones } from '@/features/scores/zone-history';
 import type { HealthSource, HealthType, Sourced } from '@/platform/health/health-source';
-import { indexRecords } from './record-index';
+import { indexDays, unindexDays } from './record-index';
 
 /** What a health store holds of one type on some UTC days. */
 export interface DaysRead {
@@ -61,9 +61,9 @@ export async function storeDays(tx: Queries, read: DaysRead, clearable: number[]
   const { type, packs, idsByDay, zones } = read;
   const emptied = clearable.filter((day) => !packs.some(({ utcDay }) => utcDay === day));
   const parts = packs.map((pack) => ({ part: type, pack }));
+  // A day restored from a backup was never in this health store, so it is not missing from it.
+  await deletePacks(tx, 'store', type, await unindexDays(tx, type, emptied));
   await putPacks(tx, 'store', parts);
-  await deletePacks(tx, 'store', type, emptied);
-  const noIds = emptied.map((day): [number, string[]] => [day, []]);
-  await indexRecords(tx, type, new Map([...noIds, ...idsByDay]));
+  await indexDays(tx, type, idsByDay);
   await addRecordZones(tx, zones);
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import murmurHash from 'imurmurhash';
 import type { Queries } from '@/db/database';
 import { recordIds } from '@/db/schema';
@@ -8,22 +8,38 @@ const daysPerRead = 60;
 
 const hashOf = (id: string) => murmurHash(id).result();
 
-/** Replaces the ids that are known for each of these UTC days. */
-export async function indexRecords(
+/** Notes that the health store gave records on these UTC days, and which. */
+export async function indexDays(
   tx: Queries,
   type: HealthType,
   idsByDay: Map<number, string[]>,
 ): Promise<void> {
+  const rows = [...idsByDay].map(([utcDay, ids]) => {
+    const hashes = Uint32Array.from(new Set(ids), hashOf);
+    return { type, utcDay, hashes: new Uint8Array(hashes.buffer) };
+  });
+  if (rows.length === 0) return;
   await tx
-    .delete(recordIds)
-    .where(and(eq(recordIds.type, type), inArray(recordIds.utcDay, [...idsByDay.keys()])));
-  const rows = [...idsByDay]
-    .filter(([, ids]) => ids.length > 0)
-    .map(([utcDay, ids]) => {
-      const hashes = Uint32Array.from(new Set(ids), hashOf);
-      return { type, utcDay, hashes: new Uint8Array(hashes.buffer) };
+    .insert(recordIds)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [recordIds.type, recordIds.utcDay],
+      set: { hashes: sql`excluded.hashes` },
     });
-  if (rows.length > 0) await tx.insert(recordIds).values(rows);
+}
+
+/** Forgets these UTC days, and gives those of them on which this health store had records. */
+export async function unindexDays(
+  tx: Queries,
+  type: HealthType,
+  days: number[],
+): Promise<number[]> {
+  if (days.length === 0) return [];
+  const rows = await tx
+    .delete(recordIds)
+    .where(and(eq(recordIds.type, type), inArray(recordIds.utcDay, days)))
+    .returning({ utcDay: recordIds.utcDay });
+  return rows.map((row) => row.utcDay);
 }
 
 /** The UTC days that hold any of these records. A clash of hashes only adds a day to read. */

@@ -1,9 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import { Platform, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { LoadingState } from '@/components/loading-state';
+import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { rescueDatabase } from '@/db/open-databases';
+import { loadBackupActions } from '@/features/backup/use-backup';
 import { useColors } from '@/theme';
 
 export function OpeningScreen() {
@@ -32,7 +37,10 @@ interface FailureProps {
   onRetry(): void;
 }
 
-export function StorageFailureScreen({ error, onRetry }: FailureProps) {
+export function StorageFailureScreen({ accountId, error, onRetry }: FailureProps) {
+  const exporting = useMutation({
+    mutationFn: async () => rescueDatabase(accountId, (await loadBackupActions()).exportBackup),
+  });
   return (
     <Screen title="Something went wrong" width="form">
       <ErrorState
@@ -40,7 +48,17 @@ export function StorageFailureScreen({ error, onRetry }: FailureProps) {
         message="Nothing has been deleted. Try again, or export a copy to keep it safe."
         // In a browser, SQLite cannot be started twice in one page.
         onRetry={Platform.OS === 'web' ? () => window.location.reload() : onRetry}
-      />
+      >
+        <Button
+          label="Export my data"
+          variant="text"
+          busy={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
+      </ErrorState>
+      {exporting.isError && (
+        <Notice tone="error" message="The data could not be read for export either." />
+      )}
       <Text selectable variant="caption" color="textTertiary" align="center">
         {error instanceof Error ? error.message : String(error)}
       </Text>
