@@ -47,7 +47,10 @@ export function scoreDays(input: ScoringInput): ScoredDays {
   const timeline = new Timeline(packs, member, now);
   const history = new History(earlier);
   const today = timeline.calendar.dayOf(now);
-  const others = [...timeline.corrections.keys(), today];
+  // The earlier days' load carries into the days after them, whose packs may be empty.
+  const lastScored = history.latest?.day ?? today;
+  const trailing = Array.from({ length: RECENT_LOAD_DAYS }, (_, after) => lastScored + after + 1);
+  const others = [...timeline.corrections.keys(), ...trailing, today];
 
   const scored: ScoredDays = { scores: [], digests: [] };
   for (const day of daysToScore(packs, others, from, Math.min(to, today))) {
