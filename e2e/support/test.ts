@@ -2,16 +2,16 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import { spawnServer } from '@recovery/api/spawn-server';
 import { startStandIn, type StandIn } from '@recovery/api/stand-in';
 import { App } from './app';
-import { startRealServer, type RealServer } from './real-server';
 import { watchForFaults } from './watchdog';
 
 interface Fixtures {
   server: StandIn;
   app: App;
   /** The built `serve` command on an empty data folder. Its clock is the machine's. */
-  realServer: RealServer;
+  realServer: { url: string };
   /** Uncaught errors and requests to other hosts. Any left at the end fail the test. */
   faults: string[];
 }
@@ -26,7 +26,7 @@ export const test = base.extend<Fixtures>({
   app: ({ page, server }, use) => use(new App(page, server)),
   realServer: async ({}, use) => {
     const folder = await mkdtemp(join(tmpdir(), 'recovery-e2e-'));
-    const server = await startRealServer(folder);
+    const server = await spawnServer(['dist/cli.js', 'serve', '--data', folder]);
     await use(server);
     await server.stop();
     await rm(folder, { recursive: true });

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
+import { Gates } from '@/features/gates/gates';
 import { AppProviders } from '@/features/shell/app-providers';
-import { StorageProvider } from '@/features/storage/storage-provider';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 
@@ -10,9 +10,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <AppProviders>
-      <StorageProvider accountId="local" birthYear={1990}>
+      <Gates>
         <Stack screenOptions={{ headerShown: false }} />
-      </StorageProvider>
+      </Gates>
     </AppProviders>
   );
 }

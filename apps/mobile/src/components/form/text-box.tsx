@@ -1,4 +1,4 @@
-import { useId, useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, space, textStyles, touchTarget, useColors } from '@/theme';
 import { Column } from '../column';
@@ -6,6 +6,7 @@ import { Row } from '../row';
 import { Text } from '../text';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   unit?: string;
   hint?: string;

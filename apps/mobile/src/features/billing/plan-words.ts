@@ -1,0 +1,27 @@
+import type { Entitlement, Plan } from '@recovery/contract';
+import { format } from 'date-fns/format';
+import type { PlanOffer } from '@/platform/billing/billing';
+
+export const planWords: Record<Plan, { name: string; period: string }> = {
+  annual: { name: 'Annual', period: 'year' },
+  monthly: { name: 'Monthly', period: 'month' },
+};
+
+export const pricePerPeriod = ({ plan, price }: PlanOffer) =>
+  `${price} a ${planWords[plan].period}`;
+
+/** The terms that a store requires beside the button. */
+export function describeTerms(offer: PlanOffer): string {
+  const trial = offer.trialDays > 0 ? `Free for ${offer.trialDays} days, then ` : '';
+  return `${trial}${pricePerPeriod(offer)}. It renews until you cancel in the store, at least 24 hours before a period ends.`;
+}
+
+export function describeEntitlement({ status, expiresAt }: Entitlement): string {
+  const end = format(expiresAt, 'd MMMM yyyy');
+  return {
+    trial: `Free trial until ${end}`,
+    active: `Active until ${end}`,
+    grace: `The last payment failed. Access continues until ${end}`,
+    expired: `Ended on ${end}`,
+  }[status];
+}

@@ -1,0 +1,61 @@
+import { lazy, Suspense, useEffect, type ReactNode } from 'react';
+import { ErrorState } from '@/components/error-state';
+import { LoadingState } from '@/components/loading-state';
+import { Screen } from '@/components/screen';
+import { installedBuild } from '@/platform/build';
+import { keepAppForOffline } from '@/platform/offline-app';
+import { useAccountState } from '../account/account-state';
+import { resumeAccount } from '../account/deletion';
+import { useRemoteConfig } from '../account/use-remote-config';
+import { MemberGates } from './member-gates';
+import { UpdateScreen } from './update-screen';
+
+const EntryFlow = lazy(() => import('./entry-flow'));
+
+const failures = {
+  'load-failed': {
+    title: 'Your account could not be read',
+    message: 'Nothing was changed. Check that this device lets the app store data.',
+  },
+  'erase-failed': {
+    title: 'The deletion is not finished',
+    message: 'Your account is gone from the server, but some of its data is still on this device.',
+  },
+};
+
+/**
+ * Shows the first gate that is shut, in place of the navigator. No route is mounted until all are
+ * open, so a link cannot skip one, and it opens once they are passed.
+ */
+export function Gates({ children }: { children: ReactNode }) {
+  const phase = useAccountState((state) => state.phase);
+  const session = useAccountState((state) => state.session);
+  const config = useRemoteConfig();
+
+  useEffect(() => {
+    void resumeAccount();
+    keepAppForOffline();
+  }, []);
+
+  if (phase === 'loading') return null;
+  if (phase === 'erasing') return <LoadingState label="Deleting your data" />;
+  if (phase !== 'ready') {
+    return (
+      <Screen title="Recovery Tracker" width="form">
+        <ErrorState {...failures[phase]} onRetry={() => void resumeAccount()} />
+      </Screen>
+    );
+  }
+  if (config && installedBuild < config.minSupportedBuild) return <UpdateScreen />;
+  return (
+    <Suspense fallback={<LoadingState />}>
+      {session?.live ? (
+        <MemberGates key={session.user.id} user={session.user}>
+          {children}
+        </MemberGates>
+      ) : (
+        <EntryFlow returning={session?.user} />
+      )}
+    </Suspense>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import { exchangeCodeAsync, type AuthRequest } from 'expo-auth-session';
+import { discovery, useIdTokenAuthRequest } from 'expo-auth-session/providers/google';
+import { Button } from '@/components/button';
+import { openApi } from '@/platform/api';
+import { beginSession } from '../../account/sign-in-out';
+import { SignInFailure } from './sign-in-failure';
+
+const notCompleted = 'Google did not complete the sign-in. Try again, or use a password.';
+
+/** A browser is given the ID token itself, and a phone a code to exchange for it. */
+async function idTokenFrom(params: Record<string, string>, request: AuthRequest) {
+  if (!params.code) return params.id_token;
+  const { clientId, redirectUri, codeVerifier = '' } = request;
+  const extraParams = { code_verifier: codeVerifier };
+  const exchange = { clientId, redirectUri, code: params.code, extraParams };
+  return (await exchangeCodeAsync(exchange, discovery)).idToken;
+}
+
+export function GoogleButton({ clientId, birthYear }: { clientId: string; birthYear: number }) {
+  // The hook's own exchange never reports a failure.
+  const [request, , prompt] = useIdTokenAuthRequest({
+    clientId,
+    selectAccount: true,
+    shouldAutoExchangeCode: false,
+  });
+  const signIn = useMutation({
+    async mutationFn() {
+      const result = await prompt();
+      if (result.type === 'error') throw new Error(notCompleted);
+      if (result.type !== 'success' || !request) return;
+      const idToken = await idTokenFrom(result.params, request).catch(() => undefined);
+      if (!idToken) throw new Error(notCompleted);
+      await beginSession(await openApi.call('google', { body: { idToken, birthYear } }));
+    },
+  });
+  return (
+    <>
+      <Button
+        label="Continue with Google"
+        icon="logo-google"
+        variant="secondary"
+        disabled={!request}
+        busy={signIn.isPending}
+        onPress={() => signIn.mutate()}
+      />
+      <SignInFailure error={signIn.error} onRetry={() => signIn.mutate()} />
+    </>
+  );
+}

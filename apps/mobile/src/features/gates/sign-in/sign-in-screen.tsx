@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Text } from '@/components/text';
+import { useAccountState } from '../../account/account-state';
+import { GoogleButton } from './google-button';
+import { modeLabels, PasswordForm, type Mode } from './password-form';
+
+interface Props {
+  birthYear: number;
+  /** The address of the member whose session the server has ended. */
+  endedEmail?: string;
+  onBack: () => void;
+}
+
+const modes = (['register', 'login'] as const).map((value) => ({
+  value,
+  label: value === 'register' ? 'I’m new here' : 'I have an account',
+}));
+const platform = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
+
+export function SignInScreen({ birthYear, endedEmail, onBack }: Props) {
+  const [mode, setMode] = useState<Mode>(endedEmail ? 'login' : 'register');
+  const googleClientId = useAccountState((state) => state.config?.googleClientIds[platform]);
+  return (
+    <Screen title={modeLabels[mode]} back={onBack} width="form">
+      {endedEmail && (
+        <Notice message="Your session has ended, so please sign in again. Your data is still on this device." />
+      )}
+      <SegmentedControl label="Account" options={modes} value={mode} onChange={setMode} />
+      <PasswordForm mode={mode} birthYear={birthYear} initialEmail={endedEmail ?? ''} />
+      {googleClientId && <GoogleButton clientId={googleClientId} birthYear={birthYear} />}
+      <Text variant="caption" color="textTertiary" align="center">
+        An account holds your subscription. Your health records stay on this device, and are never
+        sold or used for advertising.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Column } from '@/components/column';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { space, useLayout } from '@/theme';
+import { AgeForm, type AgeFormProps } from './age-form';
+import { BaselineArt } from './baseline-art';
+
+export function WelcomeScreen(ageForm: AgeFormProps) {
+  const { wide } = useLayout();
+  return (
+    <Screen title="Recovery Tracker" width={wide ? 'dashboard' : 'form'}>
+      <View style={wide ? styles.sideBySide : styles.stacked}>
+        <View style={wide ? styles.wideArt : styles.art}>
+          <BaselineArt />
+        </View>
+        <Column gap="xl" fill={wide}>
+          <Column gap="sm">
+            <Text variant="hero" heading={2} style={styles.headline}>
+              Measured against you.
+            </Text>
+            <Text color="textSecondary">
+              Recovery, strain and sleep from your watch and phone, scored on this device against
+              your own usual.
+            </Text>
+          </Column>
+          <AgeForm {...ageForm} />
+        </Column>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { flexGrow: 1, gap: space.xl, marginBottom: -space.xxl },
+  sideBySide: { flexGrow: 1, flexDirection: 'row-reverse', alignItems: 'center', gap: 72 },
+  art: { flexGrow: 1, justifyContent: 'center' },
+  wideArt: { flex: 1.3 },
+  headline: { lineHeight: 46, maxWidth: 330 },
+});

@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { Section } from '@/components/section';
+import { SwitchRow } from '@/components/switch-row';
+import { useHealthActions, useHealthStatus } from '../health/use-health';
+
+const accessWords = {
+  unasked: 'Not connected yet',
+  denied: 'Not allowed. Change this in system settings',
+  granted: 'Connected. Choose the types in system settings',
+};
+
+export function HealthSection() {
+  const { hasHealthStore, access, sample } = useHealthStatus();
+  const { requestAccess, openAccessSettings, setSample } = useHealthActions();
+  const action = useMutation({ mutationFn: (run: () => Promise<unknown>) => run() });
+  return (
+    <Section title="Health sources">
+      <ListCard>
+        {hasHealthStore && (
+          <ListRow
+            icon="fitness-outline"
+            title="Health access"
+            subtitle={accessWords[access]}
+            onPress={() => action.mutate(access === 'unasked' ? requestAccess : openAccessSettings)}
+          />
+        )}
+        <ListRow
+          icon="document-outline"
+          title="Import health data"
+          subtitle="From an Apple Health export"
+          onPress={() => router.push('/import')}
+        />
+        <SwitchRow
+          icon="flask-outline"
+          title="Sample data"
+          subtitle="A made-up member, kept apart from your own records"
+          value={sample}
+          disabled={action.isPending}
+          onChange={(on) => action.mutate(() => setSample(on))}
+        />
+      </ListCard>
+      {action.isError && <Notice tone="error" message={action.error.message} />}
+    </Section>
+  );
+}

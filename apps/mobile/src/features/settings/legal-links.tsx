@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { legalLinks } from '@/platform/links';
+
+export function LegalLinks() {
+  if (legalLinks.length === 0) return null;
+  return (
+    <Row wrap style={styles.links}>
+      {legalLinks.map(({ label, open }) => (
+        <Button key={label} label={label} variant="text" onPress={() => void open()} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ links: { justifyContent: 'center' } });

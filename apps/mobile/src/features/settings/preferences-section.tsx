@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { SaveFailure } from '@/components/save-failure';
+import { Section } from '@/components/section';
+import { SegmentedControl } from '@/components/segmented-control';
+import { SwitchRow } from '@/components/switch-row';
+import { useProfile, useUpdateProfile } from '../profile/use-profile';
+import { MaxHeartRateDialog, useEstimatedMaxHeartRate } from './max-heart-rate-dialog';
+
+const unitOptions = [
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
+] as const;
+
+export function PreferencesSection() {
+  const { aiConsent, units, maxHeartRate } = useProfile();
+  const estimate = useEstimatedMaxHeartRate();
+  const update = useMutation({ mutationFn: useUpdateProfile() });
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <SaveFailure error={update.error} />
+      <Section
+        title="Ask"
+        note="While this is on, each question goes to the AI service with your daily totals, never your name or email. While it is off, nothing is sent."
+      >
+        <ListCard>
+          <SwitchRow
+            icon="chatbubble-outline"
+            title="AI sharing"
+            value={aiConsent}
+            onChange={(allowed) => update.mutate({ aiConsent: allowed })}
+          />
+        </ListCard>
+      </Section>
+      <Section title="Scoring">
+        <ListCard>
+          <ListRow
+            icon="heart-outline"
+            title="Max heart rate"
+            subtitle={maxHeartRate ? 'Set by you' : 'Estimated from your age'}
+            value={`${maxHeartRate ?? estimate} bpm`}
+            onPress={() => setEditing(true)}
+          />
+        </ListCard>
+      </Section>
+      <Section title="Units">
+        <SegmentedControl
+          label="Units"
+          options={unitOptions}
+          value={units}
+          onChange={(chosen) => update.mutate({ units: chosen })}
+        />
+      </Section>
+      {editing && <MaxHeartRateDialog onClose={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  button,
+  enterBirthYear,
+  expectWelcome,
+  heading,
+  join,
+  startTrial,
+  submitCredentials,
+} from './support/gates';
+import { expectAccessible, screenshots } from './support/looks';
+import { expect, test } from './support/test';
+
+test('Acceptance 1: birth year 2010 is blocked with the age message', async ({ app, page }) => {
+  await app.install({ now: '2027-01-06T09:00:00Z' });
+  await enterBirthYear(page, 2010);
+  await expect(page.getByRole('alert')).toContainText('for adults aged 18 and over');
+  await expect(button(page, 'Continue')).toBeDisabled();
+  await page.getByLabel('Year of birth').press('Enter');
+  await expect(page.getByLabel('Email')).toHaveCount(0);
+  await screenshots(page, 'too-young');
+
+  await page.goto('/settings');
+  await expectWelcome(page);
+  expect(app.server.requestsTo('register')).toEqual([]);
+});
+
+test('in the year of turning 18 the gate asks about the birthday', async ({ app, page }) => {
+  await app.install({ now: '2027-06-01T09:00:00Z' });
+  await enterBirthYear(page, 2009);
+  await button(page, 'Not yet').click();
+  await expect(page.getByRole('alert')).toContainText('for adults aged 18 and over');
+
+  await page.reload();
+  await enterBirthYear(page, 2009);
+  await button(page, 'Yes, I am 18').click();
+  await expect(heading(page, 'Create account')).toBeVisible();
+});
+
+test('what is not a birth year gets a message beside the field', async ({ app, page }) => {
+  await app.install();
+  for (const typed of ['', '90', '19x0', '2031', '1990.5']) {
+    await enterBirthYear(page, typed);
+    await expect(page.getByRole('alert')).toHaveText('Enter the year you were born, such as 1990.');
+  }
+  await enterBirthYear(page, ' 1990 ');
+  await expect(heading(page, 'Create account')).toBeVisible();
+});
+
+test('Acceptance 10: a retired build is blocked by Update required', async ({ app, page }) => {
+  await app.start();
+  app.server.state.config.minSupportedBuild = 2;
+  await app.foreground();
+  await expect(heading(page, 'Update required')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expectAccessible(page);
+  await screenshots(page, 'update');
+
+  app.server.fault('config', 'down');
+  await page.goto('/settings');
+  await expect(heading(page, 'Update required')).toBeVisible();
+
+  app.server.clearFaults();
+  app.server.state.config.minSupportedBuild = 1;
+  await button(page, 'Reload to update').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+});
+
+test('a retired build blocks a fresh install before Welcome is passed', async ({ app, page }) => {
+  app.server.state.config.minSupportedBuild = 99;
+  await app.install();
+  await expect(heading(page, 'Update required')).toBeVisible();
+  await expect(page.getByLabel('Year of birth')).toHaveCount(0);
+});
+
+test('a deep link skips no gate, and opens after the last', async ({ app, page }) => {
+  const expectGate = async (title: string, picture: string) => {
+    await expect(heading(page, title)).toBeVisible();
+    await expect(heading(page, 'Settings')).toHaveCount(0);
+    await expectAccessible(page);
+    await screenshots(page, picture);
+  };
+  await app.install({ path: '/settings' });
+  await expectGate('Measured against you.', 'welcome');
+  await enterBirthYear(page);
+  await expectGate('Create account', 'sign-in');
+  await submitCredentials(page, 'Create account');
+  await expect(heading(page, 'Your health data')).toBeVisible();
+  await page.goto('/settings');
+  await expectGate('Your health data', 'health');
+  await button(page, 'Not now').click();
+  await expect(heading(page, 'Choose your plan')).toBeVisible();
+  await page.goto('/settings');
+  await expectGate('Choose your plan', 'paywall');
+  await startTrial(page);
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await button(page, 'Back').click();
+  await app.expectToday();
+});
+
+test('a fresh install reaches Today on the real server', async ({ app, page, realServer }) => {
+  await page.goto(realServer.url);
+  await join(page, { sample: true });
+  await startTrial(page);
+  await app.expectToday();
+  await page.reload();
+  await app.expectToday();
+  await expect(page.getByText(/sample data/i).first()).toBeVisible();
+});
+
+for (const fault of ['slow', 'down', 'nonsense', 'server_error'] as const) {
+  test(`a returning member gets in when the server is ${fault}`, async ({ app, page }) => {
+    app.server.fault('all', fault, { delayMs: 600_000 });
+    await app.start();
+    const asked = () => new Set(app.server.log.map(({ route }) => route));
+    await expect.poll(asked).toEqual(new Set(['config', 'entitlement', 'account']));
+    await page.clock.fastForward('01:00');
+    await page.reload();
+    await app.expectToday();
+  });
+}
