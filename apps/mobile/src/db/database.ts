@@ -32,6 +32,7 @@ function queriesOver(query: Connection['query']): SqliteRemoteDatabase {
       const rows = await query(sql, params);
       return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }
