@@ -1,0 +1,153 @@
+import type { ClockWindow, Rhythm } from '@recovery/core';
+import { G, Line, Rect } from 'react-native-svg';
+import { ChartFrame } from '@/components/chart/chart-frame';
+import { ChartLabel } from '@/components/chart/chart-label';
+import { linearScale } from '@/components/chart/scale';
+import { formatClockMinute, formatDate, formatLongDate } from '@/components/format';
+import { useColors, wash } from '@/theme';
+import { clockTicks } from '../clock-ticks';
+
+const LABELS_WIDTH = 36;
+const ROW = 28;
+const BAR = 20;
+const PADDING = 4;
+const AXIS_HEIGHT = 20;
+const CLOCK_WIDTH = 40;
+/** Minutes of axis beyond the earliest bedtime and the latest wake. */
+const MARGIN = 20;
+
+type RhythmNight = Rhythm['nights'][number];
+
+export const formatWindow = ({ bed, wake }: ClockWindow) =>
+  `${formatClockMinute(bed)} to ${formatClockMinute(wake)}`;
+
+const absence = ({ sleepless }: RhythmNight) => (sleepless ? 'Awake' : 'Missing');
+
+interface BarProps {
+  window: ClockWindow;
+  odd: boolean;
+  middle: number;
+  x: (minute: number) => number;
+  width: number;
+}
+
+/** A bar too short to hold its times has them beside it, on the side with more room. */
+function NightBar({ window, odd, middle, x, width }: BarProps) {
+  const colors = useColors();
+  const [left, right] = [x(window.bed), x(window.wake)];
+  const y = middle + 4;
+  const roomBefore = left - LABELS_WIDTH > width - right;
+  return (
+    <>
+      <Rect
+        x={left}
+        y={middle - BAR / 2}
+        width={Math.max(3, right - left)}
+        height={BAR}
+        rx={6}
+        fill={colors[odd ? 'text' : 'sleep']}
+      />
+      {right - left >= 2 * CLOCK_WIDTH ? (
+        <>
+          <ChartLabel x={left + 6} y={y} anchor="start" color="onAccent">
+            {formatClockMinute(window.bed)}
+          </ChartLabel>
+          <ChartLabel x={right - 6} y={y} anchor="end" color="onAccent">
+            {formatClockMinute(window.wake)}
+          </ChartLabel>
+        </>
+      ) : (
+        <ChartLabel
+          x={roomBefore ? left - 6 : right + 6}
+          y={y}
+          anchor={roomBefore ? 'end' : 'start'}
+          color="text"
+        >
+          {formatWindow(window)}
+        </ChartLabel>
+      )}
+    </>
+  );
+}
+
+function Drawing({ rhythm, width }: { rhythm: Rhythm; width: number }) {
+  const colors = useColors();
+  const { nights, usual, oddNight } = rhythm;
+  const windows = [usual, ...nights.map(({ window }) => window)].filter((one) => one !== null);
+  const from = Math.min(...windows.map(({ bed }) => bed)) - MARGIN;
+  const to = Math.max(...windows.map(({ wake }) => wake)) + MARGIN;
+  const x = linearScale([from, to], [LABELS_WIDTH, width]);
+  const floor = nights.length * ROW + 2 * PADDING;
+  const ticks = clockTicks(from, to, width - LABELS_WIDTH);
+  return (
+    <>
+      {usual && (
+        <>
+          <Rect
+            x={x(usual.bed)}
+            width={x(usual.wake) - x(usual.bed)}
+            height={floor}
+            fill={wash(colors.sleep)}
+          />
+          {[usual.bed, usual.wake].map((edge, index) => (
+            <Line
+              key={index}
+              x1={x(edge)}
+              x2={x(edge)}
+              y2={floor}
+              stroke={colors.textTertiary}
+              strokeDasharray="3 3"
+            />
+          ))}
+        </>
+      )}
+      {nights.map((night, index) => {
+        const { date, window } = night;
+        const middle = PADDING + (index + 0.5) * ROW;
+        return (
+          <G key={date}>
+            <ChartLabel x={0} y={middle + 4} anchor="start" color="textSecondary">
+              {formatDate(date, 'EEE')}
+            </ChartLabel>
+            {window ? (
+              <NightBar {...{ window, middle, x, width }} odd={date === oddNight?.date} />
+            ) : (
+              <ChartLabel
+                x={x(usual ? (usual.bed + usual.wake) / 2 : (from + to) / 2)}
+                y={middle + 4}
+              >
+                {absence(night)}
+              </ChartLabel>
+            )}
+          </G>
+        );
+      })}
+      {ticks
+        .filter((minute) => x(minute) <= width - CLOCK_WIDTH / 2)
+        .map((minute) => (
+          <ChartLabel key={minute} x={x(minute)} y={floor + AXIS_HEIGHT - 4}>
+            {formatClockMinute(minute)}
+          </ChartLabel>
+        ))}
+    </>
+  );
+}
+
+/** Seven bars from bedtime to wake, over the usual window. */
+export function RhythmChart({ rhythm }: { rhythm: Rhythm }) {
+  const summary = rhythm.nights
+    .map(
+      (night) =>
+        `${formatLongDate(night.date)}: ${night.window ? formatWindow(night.window) : absence(night)}`,
+    )
+    .join('. ');
+  return (
+    <ChartFrame
+      height={rhythm.nights.length * ROW + 2 * PADDING + AXIS_HEIGHT}
+      summary={`Bedtime to wake. ${summary}`}
+      testID="rhythm-chart"
+    >
+      {(width) => <Drawing rhythm={rhythm} width={width} />}
+    </ChartFrame>
+  );
+}

@@ -1,0 +1,123 @@
+import type { NightCorrection, SleepSummary } from '@recovery/core';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Button } from '@/components/button';
+import { Column } from '@/components/column';
+import { Dialog } from '@/components/dialog';
+import { ClockField } from '@/components/form/fields';
+import { DiscardDialog } from '@/components/form/leave-guard';
+import { useSchemaForm } from '@/components/form/use-schema-form';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { useCorrectNight } from '@/features/scores/use-corrections';
+import { useNow } from '@/platform/clock';
+import type { ScoredView } from '../use-sleep-view';
+import { clockAt } from '../words';
+import { correctionSchema } from './correction-schema';
+import { OfferChoice } from './offer-choice';
+import { SaveFailure } from './save-failure';
+
+const clocks = [
+  { name: 'bedtime', label: 'Bedtime' },
+  { name: 'wake', label: 'Wake' },
+] as const;
+
+const otherChoices = [
+  { kind: 'ignore', label: 'Ignore this night' },
+  { kind: 'awake', label: 'I was awake' },
+] as const;
+
+interface Props {
+  view: ScoredView;
+  /** The night that the form starts from. */
+  night: SleepSummary;
+  onClose: () => void;
+}
+
+export function CorrectionDialog({ view, night, onClose }: Props) {
+  const { date, score, calendar } = view;
+  const correct = useCorrectNight();
+  const [discarding, setDiscarding] = useState(false);
+  const valuesOf = ({ source, bedtime, wake }: SleepSummary) => ({
+    source,
+    bedtime: clockAt(calendar, bedtime),
+    wake: clockAt(calendar, wake),
+  });
+  const save = (correction: NightCorrection | null) =>
+    correct.mutate({ date, correction }, { onSuccess: onClose });
+  const saving = correct.isPending ? (correct.variables.correction?.kind ?? 'adjust') : null;
+  const { form, submit } = useSchemaForm({
+    schema: correctionSchema(view, useNow()),
+    initial: valuesOf(night),
+    onSubmit: save,
+  });
+
+  function choose(offer: SleepSummary) {
+    const values = valuesOf(offer);
+    for (const name of ['source', 'bedtime', 'wake'] as const)
+      form.setFieldValue(name, values[name]);
+  }
+
+  return (
+    <Dialog
+      title="Correct this night"
+      onClose={() => (form.state.isDefaultValue ? onClose() : setDiscarding(true))}
+    >
+      {score.sleepOffers.length > 1 && (
+        <form.Field name="source">
+          {({ state }) => (
+            <OfferChoice
+              offers={score.sleepOffers}
+              source={state.value}
+              calendar={calendar}
+              onChange={choose}
+            />
+          )}
+        </form.Field>
+      )}
+      <Column gap="sm">
+        <Row wrap gap="md" align="flex-start">
+          {clocks.map(({ name, label }) => (
+            <form.Field key={name} name={name}>
+              {(field) => (
+                <ClockField
+                  field={field}
+                  label={label}
+                  inRow
+                  selectTextOnFocus
+                  onSubmitEditing={submit}
+                />
+              )}
+            </form.Field>
+          ))}
+        </Row>
+        <Text variant="caption">Time that you add counts as sleep without stages.</Text>
+      </Column>
+      {correct.isError && <SaveFailure />}
+      <Button label="Save" busy={saving === 'adjust'} onPress={submit} />
+      <Divider />
+      <Column gap="sm">
+        <Row wrap>
+          {otherChoices.map(({ kind, label }) => (
+            <Button
+              key={kind}
+              label={label}
+              variant="secondary"
+              busy={saving === kind}
+              onPress={() => save({ kind })}
+              style={styles.choice}
+            />
+          ))}
+        </Row>
+        <Text variant="caption">
+          An ignored night counts as missing, and a night awake as a full shortfall. You can undo
+          any correction.
+        </Text>
+      </Column>
+      {discarding && <DiscardDialog onKeep={() => setDiscarding(false)} onDiscard={onClose} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, maxWidth: '100%' } });

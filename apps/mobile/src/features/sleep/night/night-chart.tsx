@@ -1,0 +1,131 @@
+import { type Calendar, type DayPack, MINUTE, type Night } from '@recovery/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Circle, Line } from 'react-native-svg';
+import { Card } from '@/components/card';
+import { ChartFrame } from '@/components/chart/chart-frame';
+import { ChartLabel } from '@/components/chart/chart-label';
+import { linearScale } from '@/components/chart/scale';
+import { Scrubber } from '@/components/chart/scrubber';
+import { formatDuration } from '@/components/format';
+import { Text } from '@/components/text';
+import { useColors } from '@/theme';
+import { clockTicks } from '../clock-ticks';
+import { clockAt } from '../words';
+import { Hypnogram, hypnogramHeight } from './hypnogram';
+import { nightPulse } from './night-pulse';
+import { nightSummary, type NightTrace, readout } from './night-readout';
+import { PULSE_HEIGHT, PulseLine, pulseScale } from './pulse-line';
+
+const LABELS_WIDTH = 44;
+const AXIS_HEIGHT = 20;
+const HALF_A_TICK = 16;
+
+const timeScale = ({ bedtime, wake }: Night, width: number) =>
+  linearScale([bedtime, wake], [LABELS_WIDTH, width]);
+
+const plotHeight = ({ night, pulse }: NightTrace) =>
+  hypnogramHeight(night) + (pulse ? PULSE_HEIGHT : 0);
+
+/** All that stands still while the cursor moves. */
+function Drawing({ trace, width }: { trace: NightTrace; width: number }) {
+  const { night, pulse, calendar } = trace;
+  const x = timeScale(night, width);
+  const instantOf = (minute: number) => night.bedtime + minute * MINUTE;
+  const ticks = clockTicks(0, night.inBed, width - LABELS_WIDTH, (minute) =>
+    calendar.clockMinute(instantOf(minute)),
+  )
+    .map(instantOf)
+    .filter((instant) => x(instant) <= width - HALF_A_TICK);
+  return (
+    <>
+      <Hypnogram night={night} x={x} />
+      {pulse && (
+        <PulseLine pulse={pulse} bedtime={night.bedtime} top={hypnogramHeight(night)} x={x} />
+      )}
+      {ticks.map((instant) => (
+        <ChartLabel key={instant} x={x(instant)} y={plotHeight(trace) + AXIS_HEIGHT - 4}>
+          {clockAt(calendar, instant)}
+        </ChartLabel>
+      ))}
+    </>
+  );
+}
+
+function Cursor({ trace, width, minute }: { trace: NightTrace; width: number; minute: number }) {
+  const colors = useColors();
+  const { night, pulse } = trace;
+  const x = timeScale(night, width)(night.bedtime + minute * MINUTE);
+  const bpm = pulse?.byMinute[minute];
+  return (
+    <>
+      <Line x1={x} x2={x} y1={0} y2={plotHeight(trace)} stroke={colors.text} />
+      {pulse && bpm ? (
+        <Circle
+          cx={x}
+          cy={pulseScale(pulse, hypnogramHeight(night))(bpm)}
+          r={4}
+          fill={colors.text}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function ScrubbedChart({ trace }: { trace: NightTrace }) {
+  const [minute, setMinute] = useState<number | null>(null);
+  const { title, detail } = readout(trace, minute);
+  return (
+    <>
+      <View testID="night-readout">
+        <Text variant="value">{title}</Text>
+        <Text variant="caption">{detail}</Text>
+      </View>
+      <ChartFrame
+        height={plotHeight(trace) + AXIS_HEIGHT}
+        summary={nightSummary(trace)}
+        overlay={
+          <Scrubber
+            label="Time in the night"
+            min={0}
+            max={trace.night.inBed - 1}
+            step={5}
+            value={minute}
+            valueText={`${title}. ${detail}`}
+            onChange={setMinute}
+            inset={{ left: LABELS_WIDTH }}
+          />
+        }
+      >
+        {(width) => (
+          <>
+            <Drawing trace={trace} width={width} />
+            {minute !== null && <Cursor trace={trace} width={width} minute={minute} />}
+          </>
+        )}
+      </ChartFrame>
+    </>
+  );
+}
+
+interface Props {
+  night: Night;
+  packs: DayPack[];
+  calendar: Calendar;
+}
+
+/** The hypnogram with heart rate under it. */
+export function NightChart({ night, packs, calendar }: Props) {
+  const trace = { night, calendar, pulse: nightPulse(packs, night) };
+  const shift = calendar.offsetAt(night.wake) - calendar.offsetAt(night.bedtime);
+  return (
+    <Card testID="night-chart">
+      <ScrubbedChart key={`${night.bedtime} ${night.wake}`} trace={trace} />
+      {shift !== 0 && (
+        <Text variant="caption">
+          {`The clock went ${shift > 0 ? 'forward' : 'back'} ${formatDuration(shift)} in this night.`}
+        </Text>
+      )}
+    </Card>
+  );
+}

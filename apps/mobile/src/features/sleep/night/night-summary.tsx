@@ -1,0 +1,74 @@
+import { CALIBRATION_DAYS, type DayScore, type Night, usualNight } from '@recovery/core';
+import { Badge } from '@/components/badge';
+import { Column } from '@/components/column';
+import { formatClockMinute, formatDuration, noValue } from '@/components/format';
+import { Hero } from '@/components/hero';
+import { Row } from '@/components/row';
+import { StatRow } from '@/components/stat-row';
+import type { ScoredView } from '../use-sleep-view';
+import { clockAt, percent } from '../words';
+
+function againstUsual({ usualSleepMin, inputs, correction }: DayScore, asleep: number): string {
+  if (usualSleepMin === null) return 'Your usual starts with your first night';
+  if (inputs.sleep?.validDays === 1 && correction?.kind !== 'awake') {
+    return 'Your usual starts with this night';
+  }
+  const usual = `your usual ${formatDuration(usualSleepMin)}`;
+  const difference = asleep - usualSleepMin;
+  if (difference === 0) return `The same as ${usual}`;
+  return `${formatDuration(difference)} ${difference > 0 ? 'more' : 'less'} than ${usual}`;
+}
+
+export function NightHero({ score, night }: { score: DayScore; night: Night }) {
+  const nights = score.inputs.sleep?.validDays ?? 0;
+  const estimated = night.kind === 'estimated' && night.inBed > 0;
+  const calibrating = nights < CALIBRATION_DAYS;
+  return (
+    <Column gap="sm">
+      <Hero
+        label="Time asleep"
+        color="sleep"
+        value={formatDuration(night.asleep)}
+        comparison={againstUsual(score, night.asleep)}
+        testID="time-asleep"
+      />
+      {(estimated || calibrating) && (
+        <Row wrap>
+          {estimated && <Badge label="Estimated from time in bed" />}
+          {calibrating && <Badge label={`Calibrating ${nights}/${CALIBRATION_DAYS} nights`} />}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+export function NightStats({ view, night }: { view: ScoredView; night: Night }) {
+  const usual = usualNight(view.days, view.day, night.kind);
+  const note = (value: number | null | undefined, format: (value: number) => string) =>
+    typeof value === 'number' ? `Usual ${format(value)}` : undefined;
+  const { efficiency } = night;
+  return (
+    <StatRow
+      stats={[
+        {
+          label: 'Bedtime',
+          value: clockAt(view.calendar, night.bedtime),
+          note: note(usual?.bedClock, formatClockMinute),
+          testID: 'bedtime',
+        },
+        {
+          label: 'Wake',
+          value: clockAt(view.calendar, night.wake),
+          note: note(usual?.wakeClock, formatClockMinute),
+          testID: 'wake',
+        },
+        {
+          label: 'Efficiency',
+          value: efficiency === null ? noValue : percent(efficiency),
+          note: efficiency === null ? 'Not measured' : note(usual?.efficiency, percent),
+          testID: 'efficiency',
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { Button } from '@/components/button';
+import { Column } from '@/components/column';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { useCorrectNight } from '@/features/scores/use-corrections';
+import { SaveFailure } from '../correction/save-failure';
+import type { SleepView } from '../use-sleep-view';
+
+/** Stands in for the night on a day without one. */
+export function NoNight({ view: { date, score } }: { view: SleepView }) {
+  const correct = useCorrectNight();
+  const ignored = score?.correction?.kind === 'ignore';
+  return (
+    <Column gap="sm" testID="no-night">
+      <Text variant="label" color="sleep">
+        Time asleep
+      </Text>
+      <Text variant="large">{ignored ? 'Night ignored' : 'No night recorded'}</Text>
+      {!ignored && (
+        <>
+          <Text color="textSecondary">
+            A missing night adds nothing to your debt. If you did not sleep, say so and it counts.
+          </Text>
+          <Row>
+            <Button
+              label="I was awake"
+              variant="secondary"
+              busy={correct.isPending}
+              onPress={() => correct.mutate({ date, correction: { kind: 'awake' } })}
+            />
+          </Row>
+        </>
+      )}
+      {correct.isError && <SaveFailure />}
+    </Column>
+  );
+}

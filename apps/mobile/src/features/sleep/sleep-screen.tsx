@@ -1,0 +1,74 @@
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { Button } from '@/components/button';
+import { DayStepper } from '@/components/day-stepper';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { useHealthStatus } from '@/features/health/use-health';
+import { NoData } from '@/features/today/no-data';
+import { ShownDayNotice } from '@/features/today/shown-day-notice';
+import { useViewedDay } from '@/features/today/use-viewed-day';
+import { CorrectionDialog } from './correction/correction-dialog';
+import { SleepDetail } from './sleep-detail';
+import { isScored, useSleepView } from './use-sleep-view';
+
+export function SleepScreen({ date }: { date?: string }) {
+  const day = useViewedDay(date);
+  const query = useSleepView(day.date);
+  const { hasData, sample } = useHealthStatus();
+  const scroll = useRef<ScrollView>(null);
+  const [correcting, setCorrecting] = useState(false);
+  const view = query.data;
+  const [recorded] = view?.score?.sleepOffers ?? [];
+
+  function openDay(next: string) {
+    day.onChange(next);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      back
+      title="Sleep"
+      subtitle={sample ? 'Sample data' : undefined}
+      width="dashboard"
+      scrollRef={scroll}
+      action={
+        recorded && (
+          <Button
+            label="Correct"
+            aria-label="Correct this night"
+            variant="text"
+            onPress={() => setCorrecting(true)}
+          />
+        )
+      }
+    >
+      {hasData ? (
+        <>
+          <DayStepper {...day} />
+          <ShownDayNotice date={day.date} />
+          <QueryState query={query}>
+            {(loaded) => (
+              <SleepDetail
+                view={loaded}
+                onOpenDay={openDay}
+                onCorrect={() => setCorrecting(true)}
+              />
+            )}
+          </QueryState>
+        </>
+      ) : (
+        <NoData />
+      )}
+      {correcting && recorded && view && isScored(view) && (
+        <CorrectionDialog
+          key={view.date}
+          view={view}
+          night={view.score.sleep?.inBed ? view.score.sleep : recorded}
+          onClose={() => setCorrecting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  type Calendar,
+  DAY,
+  dayOfDate,
+  type DayPack,
+  type DayScore,
+  shiftDate,
+  type SleepDay,
+} from '@recovery/core';
+import { useMemo } from 'react';
+import { useHeldQuery } from '@/components/use-held-query';
+import { useCalendar } from '@/features/scores/use-member';
+import { useDayScore, useDigestsBefore, usePacks } from '@/features/scores/use-scores';
+
+/** All that the screen shows of one day. */
+export interface SleepView {
+  date: string;
+  day: number;
+  /** Null on a day far from any record. */
+  score: DayScore | null;
+  /** Up to the day after, whose night a correction must not run into. */
+  days: SleepDay[];
+  packs: DayPack[];
+  calendar: Calendar;
+}
+
+export type ScoredView = SleepView & { score: DayScore };
+
+export const isScored = (view: SleepView): view is ScoredView => view.score !== null;
+
+export function useSleepView(date: string) {
+  const calendar = useCalendar();
+  const day = dayOfDate(date);
+  const { start, end } = calendar.daySpan(day);
+  const reads = [
+    useDayScore(date),
+    useDigestsBefore(shiftDate(date, 2)),
+    usePacks({ start: start - DAY, end }),
+  ] as const;
+  const [{ data: score }, { data: days }, { data: packs }] = reads;
+
+  const loaded = useMemo<SleepView | undefined>(
+    () =>
+      score === undefined
+        ? undefined
+        : days && packs && { date, day, score, days, packs, calendar },
+    [date, day, score, days, packs, calendar],
+  );
+  return useHeldQuery({
+    data: loaded,
+    isError: reads.some((read) => read.isError),
+    refetch: () => Promise.all(reads.map((read) => read.refetch())),
+  });
+}

@@ -1,0 +1,23 @@
+import type { Calendar, SleepSummary } from '@recovery/core';
+import { formatClockMinute, formatDuration } from '@/components/format';
+
+export const clockAt = (calendar: Calendar, instant: number) =>
+  formatClockMinute(calendar.clockMinute(instant));
+
+/** "23:04 to 06:52". */
+export const windowOf = (calendar: Calendar, sleep: Pick<SleepSummary, 'bedtime' | 'wake'>) =>
+  `${clockAt(calendar, sleep.bedtime)} to ${clockAt(calendar, sleep.wake)}`;
+
+/** "+14m", "−1h 5m", "0m". */
+export function signedDuration(minutes: number): string {
+  const sign = minutes > 0 ? '+' : '−';
+  return (minutes === 0 ? '' : sign) + formatDuration(minutes);
+}
+
+export const percent = (share: number) => `${Math.round(share * 100)}%`;
+
+/** How a device measured a sleep. */
+export function methodOf({ kind, staged }: SleepSummary): string {
+  if (kind === 'estimated') return 'time in bed only';
+  return staged ? 'with stages' : 'without stages';
+}
