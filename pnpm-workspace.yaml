@@ -9,3 +9,13 @@ ignoredBuiltDependencies:
     '@shopify/react-native-skia',
     unrs-resolver,
   ]
+
+# For e2e/, bench/ and scripts/. These cannot be in package.json, because npm reads that file
+# when it installs from a git URL, and it stops at `workspace:`.
+packageExtensions:
+  recovery-tracker:
+    dependencies:
+      '@recovery/api': workspace:*
+      '@recovery/contract': workspace:*
+      '@recovery/core': workspace:*
+      '@recovery/imports': workspace:*

@@ -1,5 +1,6 @@
+import { extname } from 'node:path';
 import { routes } from '@recovery/contract';
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
 import sirv from 'sirv';
 
 const rootOf = (path: string) => path.split('/')[1];
@@ -8,12 +9,15 @@ const apiRoots = new Set(Object.values(routes).map((route) => rootOf(route.path)
 /** Expo puts a hash of the content in the name of every script and asset. */
 const contentHash = /[.-][0-9a-f]{32}[.@]/;
 
-export const isApiPath = (path: string) => apiRoots.has(rootOf(path));
+const isApiPath = (path: string) => apiRoots.has(rootOf(path));
+
+/** A missing script must be a 404, never the page under a script's name. */
+const wantsPage = ({ path, headers }: Request) =>
+  extname(path) === '' || !!headers.accept?.includes('text/html');
 
 /** Serves the exported web app, precompressed, and its page for any of the app's own routes. */
 export function webApp(directory: string): RequestHandler {
   const serve = sirv(directory, {
-    single: true,
     etag: true,
     brotli: true,
     gzip: true,
@@ -28,7 +32,11 @@ export function webApp(directory: string): RequestHandler {
   });
   return (request, response, next) => {
     const reads = request.method === 'GET' || request.method === 'HEAD';
-    if (reads && !isApiPath(request.path)) serve(request, response, next);
-    else next();
+    if (!reads || isApiPath(request.path)) return next();
+    serve(request, response, () => {
+      if (!wantsPage(request)) return next();
+      request.url = '/';
+      serve(request, response, next);
+    });
   };
 }

@@ -56,7 +56,7 @@ export class AppStore {
   /** The App Store Server API's "Get All Subscription Statuses", which needs a key. */
   async lookUp({ purchaseId, isTest }: Pick<Statement, 'purchaseId' | 'isTest'>) {
     if (!this.apiKey) return undefined;
-    const host = `https://api.storekit${isTest ? '-sandbox' : ''}.itunes.apple.com`;
+    const host = `https://api.storekit${isTest ? '-sandbox' : ''}.apple.com`;
     const path = `/inApps/v1/subscriptions/${encodeURIComponent(purchaseId)}`;
     const { data } = await callStore((this.settings.APPLE_API_URL ?? host) + path, statuses, {
       headers: { authorization: `Bearer ${await this.apiToken(this.apiKey)}` },
