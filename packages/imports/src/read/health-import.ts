@@ -1,5 +1,5 @@
 import type { DayPack, LeftOut, OffsetChange, SampleType } from '@recovery/core';
-import { Calendar, dateOfDay, DAY } from '@recovery/core';
+import { Calendar, dateOfDay, DAY, HOUR } from '@recovery/core';
 import { offsetTable, type ZoneChange } from '../zones';
 import type { Collector } from './collector';
 
@@ -62,14 +62,26 @@ function countRecords(packs: DayPack[]): Pick<ImportSummary, 'types' | 'sources'
   return { types: types.mostFirst(), sources: sources.mostFirst() };
 }
 
+/** A sleep belongs to the day in which it ends, though its first stages end the evening before. */
+function wakeTimes(packs: DayPack[]): number[] {
+  const wakes: number[] = [];
+  for (const { start, end } of packs
+    .flatMap((pack) => pack.sleep)
+    .sort((a, b) => a.start - b.start)) {
+    const goesOn = start <= (wakes[wakes.length - 1] ?? -Infinity) + HOUR;
+    wakes.push(goesOn ? Math.max(end, wakes.pop()!) : end);
+  }
+  return wakes;
+}
+
 /** A UTC day touches two of the member's days, so a run's first and last sample tell both. */
 function daysWithRecords(packs: DayPack[], calendar: Calendar): number[] {
-  const instants = packs.flatMap(({ runs, sleep, workouts }) => [
+  const firstsAndLasts = packs.flatMap(({ runs, workouts }) => [
     ...runs.flatMap(({ starts }) => [starts[0]!, starts[starts.length - 1]!]),
-    ...sleep.map((record) => record.end),
     ...workouts.map((workout) => workout.start),
   ]);
-  return [...new Set(instants.map((instant) => calendar.dayOf(instant)))].sort((a, b) => a - b);
+  const days = [...firstsAndLasts, ...wakeTimes(packs)].map((instant) => calendar.dayOf(instant));
+  return [...new Set(days)].sort((a, b) => a - b);
 }
 
 /** Core's table of offsets for these records, from the first of them up to `now`. */

@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Column } from '@/components/column';
+import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import { useHealthActions } from '../health/use-health';
+
+export function SampleOffer({ onDone }: { onDone: () => void }) {
+  const { setSample } = useHealthActions();
+  const sample = useMutation({ mutationFn: () => setSample(true), onSuccess: onDone });
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="heading" heading={2}>
+          Just looking?
+        </Text>
+        <Text variant="caption">
+          Explore 120 days of a made-up member. They are kept apart from your own data and go in one
+          tap.
+        </Text>
+      </Column>
+      {sample.error && (
+        <Notice tone="error" title="Sample data did not load" message={sample.error.message} />
+      )}
+      <Button
+        label="Try sample data"
+        variant="secondary"
+        busy={sample.isPending}
+        onPress={() => sample.mutate()}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,184 @@
+import { unpack } from '@recovery/core';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { exportXml, watchDevice } from '../../test/export-xml';
+import { category, element, exportOf, pulse, quantity, read, sleep } from '../../test/files';
+import { workout, zoneNote } from '../../test/files';
+import { sampleContent } from '../../test/generated-export';
+
+const at = (clock) => ({
+  startDate: `2026-03-14 ${clock}:00 +0100`,
+  endDate: '2026-03-14 23:00:00 +0100',
+});
+const values = ({ samples }) => Object.fromEntries(samples.map((s) => [s.type, s.value]));
+
+test('a whole member comes back from an export as it went in', async () => {
+  const content = sampleContent({ now: Date.parse('2027-01-06T12:00Z'), days: 20 });
+  const result = await read([...exportXml(content)].join(''));
+  const { samples, sleep, workouts } = unpack(content.packs);
+  expect(result.samples).toEqual(samples);
+  expect(result.sleep).toEqual(sleep);
+  expect(result.workouts).toMatchObject(workouts);
+  expect(result.zones.map(({ zone }) => zone)).toEqual(content.zones.map(({ zone }) => zone));
+  expect(result).toMatchObject({ birthYear: 1992, exportedAt: content.now, summary: { days: 20 } });
+});
+
+describe('records', () => {
+  test('are converted to the stored units', async () => {
+    const result = await read(
+      exportOf(
+        quantity('OxygenSaturation', 0.57, '%'),
+        quantity('BloodGlucose', 5, 'mmol&lt;180.1558800000541&gt;/L'),
+        quantity('RespiratoryRate', 0.25, 'count/s'),
+        quantity('HeartRateVariabilityRMSSD', 41.5, 'ms'),
+        category('MenstrualFlow', 'HKCategoryValueMenstrualFlowHeavy'),
+      ),
+    );
+    expect(values(result)).toEqual({ spo2: 57, glucose: 90.07794, resp: 15, hrv: 41.5, cycle: 3 });
+    expect(result.samples.find(({ type }) => type === 'hrv').method).toBe('rmssd');
+  });
+
+  test('of blood pressure count once, inside a correlation, outside or both', async () => {
+    const systolic = quantity('BloodPressureSystolic', 120, 'mmHg');
+    const diastolic = quantity('BloodPressureDiastolic', 80, 'mmHg');
+    const { samples } = await read(
+      exportOf(systolic, element('Correlation', {}, systolic + diastolic)),
+    );
+    expect(samples.map(({ value }) => value)).toEqual([80, 120]);
+  });
+
+  test('of sleep take the old and the new stage names', async () => {
+    const names = [
+      'InBed',
+      'Asleep',
+      'AsleepUnspecified',
+      'AsleepCore',
+      'AsleepDeep',
+      'AsleepREM',
+      'Awake',
+    ];
+    const result = await read(exportOf(...names.map((name, n) => sleep(name, at(`1${n}:00`)))));
+    expect(result.sleep.map(({ stage }) => stage).join()).toBe(
+      'inBed,asleep,asleep,light,deep,rem,awake',
+    );
+  });
+
+  test('of workouts keep the duration without pauses, and not their nested parts', async () => {
+    const nested = element(
+      'WorkoutActivity',
+      { duration: 5, ...at('09:00') },
+      zoneNote('Asia/Tokyo'),
+    );
+    const { workouts, zones } = await read(
+      exportOf(
+        workout('Yoga', { duration: 1500, durationUnit: 's' }, nested + zoneNote('Europe/Oslo')),
+        workout('NotYetInvented', at('20:00')),
+      ),
+    );
+    expect(workouts).toMatchObject([
+      { activity: 'other' },
+      { category: 'mobility', activeMinutes: 25 },
+    ]);
+    expect(zones).toMatchObject([{ zone: 'Europe/Oslo' }]);
+  });
+
+  test('that are left out are counted by reason', async () => {
+    const { summary } = await read(
+      exportOf(
+        pulse(),
+        pulse(),
+        pulse({ value: 300 }),
+        pulse({ value: '' }),
+        pulse({ unit: 'kg' }),
+        pulse({ startDate: '2026-02-30 09:00:00 +0100' }),
+        sleep('InBed', at('23:00')),
+        quantity('BodyMass', 70, 'kg'),
+        quantity('BodyMass', 70, 'kg', {}, element('MetadataEntry', { key: 'a', value: 'b' })),
+        quantity('BodyMass', 70, 'kg', {}, zoneNote('Asia/Tokyo')),
+      ),
+    );
+    expect(summary.types).toEqual([['hr', 1]]);
+    expect(summary.leftOut).toEqual({
+      repeated: 1,
+      implausible: 1,
+      unreadable: 3,
+      noLength: 1,
+      otherTypes: 3,
+      tooLong: 0,
+    });
+  });
+});
+
+describe('sources', () => {
+  const watch = { device: watchDevice(), sourceVersion: '10.2' };
+
+  test('every Apple Watch is one source, even where a record names no device', async () => {
+    const {
+      samples,
+      sleep: nights,
+      summary,
+    } = await read(
+      exportOf(
+        quantity('RestingHeartRate', 50, 'count/min', { sourceName: 'Ultra' }),
+        sleep('AsleepCore', { sourceName: 'Ultra' }),
+        pulse({ sourceName: 'Ultra', ...watch }),
+        quantity('StepCount', 9, 'count', { sourceName: 'Sam’s Apple\u00a0Watch' }),
+      ),
+    );
+    expect(summary.sources).toEqual([['Apple Watch', 4]]);
+    expect(samples.find(({ type }) => type === 'rhr').provisional).toBe(true);
+    expect(nights).toHaveLength(1);
+  });
+
+  test('an app on the watch, and another wearable, stay their own sources', async () => {
+    const { samples, summary } = await read(
+      exportOf(
+        sleep('Asleep', { ...watch, sourceName: 'Doze &amp; Co', sourceVersion: '6.1' }),
+        quantity('RestingHeartRate', 50, 'count/min', { sourceName: 'Ring' }),
+      ),
+    );
+    expect(summary.sources.map(([name]) => name).sort()).toEqual(['Doze & Co', 'Ring']);
+    expect(samples[0].provisional).toBeUndefined();
+  });
+});
+
+describe('zones', () => {
+  afterEach(() => vi.unstubAllEnvs());
+  const exported = element('ExportDate', { value: '2026-07-01 12:00:00 +0200' });
+
+  test('follow the notes on sleep and workouts in time order, whatever is asked', async () => {
+    const { zones } = await read(
+      exportOf(
+        workout('Running', at('15:00'), zoneNote('GMT+0530')),
+        sleep('InBed', at('03:00'), zoneNote('Europe/Oslo')),
+        sleep('InBed', at('01:00'), zoneNote('Europe/Oslo')),
+        sleep('InBed', at('04:00'), zoneNote('Mars/Olympus')),
+        pulse(at('05:00'), zoneNote('Asia/Tokyo')),
+      ),
+      { zone: 'America/Lima' },
+    );
+    expect(zones).toEqual([
+      { from: Date.parse('2026-03-14T00:00Z'), zone: 'Europe/Oslo' },
+      { from: Date.parse('2026-03-14T14:00Z'), zone: '+05:30' },
+    ]);
+  });
+
+  test.each([
+    ['Europe/Oslo', 'America/Lima', 'America/Lima'],
+    ['Europe/Oslo', undefined, 'Europe/Oslo'],
+    ['Europe/London', undefined, '+02:00'],
+  ])('without notes, a device in %s asked for %s uses %s', async (device, zone, expected) => {
+    vi.stubEnv('TZ', device);
+    const { zones } = await read(exportOf(exported, pulse()), { zone });
+    expect(zones).toMatchObject([{ zone: expected }]);
+  });
+});
+
+test.each([
+  ['1990-02-02', 1990],
+  ['2026-03-01', undefined],
+  ['1890-01-01', undefined],
+  ['', undefined],
+])('the birth date "%s" gives the year %s', async (date, year) => {
+  const me = element('Me', { HKCharacteristicTypeIdentifierDateOfBirth: date });
+  expect((await read(exportOf(me, pulse()))).birthYear).toBe(year);
+});
