@@ -17,7 +17,7 @@ export interface Baseline {
 }
 
 /** Walks outward from the median, which meets the deviations in ascending order. */
-function medianDeviation(sorted: readonly number[], middle: number): number {
+function medianDeviation(sorted: ArrayLike<number>, middle: number): number {
   const { length } = sorted;
   let above = length >> 1;
   let below = above - 1;
@@ -35,7 +35,7 @@ function medianDeviation(sorted: readonly number[], middle: number): number {
 }
 
 /** A steady member's MAD is often 0, so it counts as at least `floor`. */
-export function baselineOf(sorted: readonly number[], floor: number): Baseline {
+export function baselineOf(sorted: ArrayLike<number>, floor: number): Baseline {
   const usual = medianOfSorted(sorted);
   const deviation = medianDeviation(sorted, usual);
   const mad = Math.max(deviation, floor);

@@ -34,7 +34,7 @@ export class History {
   }
 
   /** The loads of the counting days among the 90 before this one, ascending. */
-  loadsBefore(day: number): readonly number[] {
+  loadsBefore(day: number): Float64Array {
     return this.countedLoads.since(day - HISTORY_DAYS).sorted();
   }
 

@@ -5,8 +5,9 @@ export class RollingWindow {
   private readonly days: number[] = [];
   private readonly values: number[] = [];
   private first = 0;
-  /** `values` from `sortedFrom` up to `sortedTo`, ascending. Brought up to date when read. */
-  private ascending: number[] = [];
+  /** Starts with `values` from `sortedFrom` up to `sortedTo`, ascending. Updated when read. */
+  private buffer = new Float64Array(0);
+  private view = this.buffer;
   private sortedFrom = 0;
   private sortedTo = 0;
 
@@ -25,35 +26,33 @@ export class RollingWindow {
   }
 
   /** The values in ascending order, valid until the window next changes. */
-  sorted(): readonly number[] {
-    const { values, first } = this;
+  sorted(): Float64Array {
+    const { values, first, size } = this;
     const changes = first - this.sortedFrom + values.length - this.sortedTo;
-    if (changes * 3 > this.size) {
-      this.ascending = Array.from(new Float64Array(values.slice(first)).sort());
-    } else {
-      while (this.sortedFrom < first && this.sortedTo < values.length) {
-        this.replace(values[this.sortedFrom++]!, values[this.sortedTo++]!);
-      }
-      while (this.sortedFrom < first) {
-        this.replace(values[this.sortedFrom++]!, Infinity);
-        this.ascending.pop();
-      }
-      while (this.sortedTo < values.length) {
-        this.ascending.push(Infinity);
-        this.replace(Infinity, values[this.sortedTo++]!);
-      }
+    if (changes * 3 > size || size > this.buffer.length) {
+      if (size > this.buffer.length) this.buffer = new Float64Array(size * 2);
+      this.view = this.buffer.subarray(0, size);
+      this.view.set(values.slice(first));
+      this.view.sort();
+    } else if (changes > 0) {
+      this.catchUp();
     }
     this.sortedFrom = first;
     this.sortedTo = values.length;
-    return this.ascending;
+    return this.view;
   }
 
-  /** Shifts only the values between the one that leaves and the one that joins. */
-  private replace(leaving: number, joining: number): void {
-    const list = this.ascending;
-    let at = firstAtLeast(list, leaving);
-    for (; at > 0 && list[at - 1]! > joining; at--) list[at] = list[at - 1]!;
-    for (; at < list.length - 1 && list[at + 1]! < joining; at++) list[at] = list[at + 1]!;
-    list[at] = joining;
+  private catchUp(): void {
+    const { buffer, values, first, size, sortedFrom, sortedTo } = this;
+    let length = sortedTo - sortedFrom;
+    for (let leaving = sortedFrom; leaving < first; leaving++) {
+      const at = firstAtLeast(buffer, values[leaving]!, length);
+      buffer.copyWithin(at, at + 1, length--);
+    }
+    for (let joining = sortedTo; joining < values.length; joining++) {
+      const at = firstAtLeast(buffer, values[joining]!, length);
+      buffer.copyWithin(at + 1, at, length++)[at] = values[joining]!;
+    }
+    if (this.view.length !== size) this.view = buffer.subarray(0, size);
   }
 }

@@ -11,6 +11,8 @@ export const AFTER_WORKOUT = 4;
 /** A workout starts or ends as this minute starts. */
 const WORKOUT_EDGE = 8;
 
+/** Multiplying is quicker than dividing; half a millisecond added first absorbs its error. */
+const MINUTES_PER_MS = 1 / MINUTE;
 const HOLD_MINUTES = 5;
 const COOL_DOWN_MINUTES = 30;
 
@@ -94,25 +96,30 @@ export class MinuteGrid {
   }
 
   private addReadings(): void {
-    const { packs } = this.sources;
+    const { packs, now } = this.sources;
     const start = this.origin * MINUTE;
     const end = start + this.size * MINUTE;
     const firstDay = utcDayOf(start);
     const lastDay = utcDayOf(end);
     for (let at = firstWhere(packs, (pack) => pack.utcDay >= firstDay); at < packs.length; at++) {
-      const { utcDay, runs } = packs[at]!;
+      const { utcDay, reach, runs } = packs[at]!;
       if (utcDay > lastDay) break;
-      for (const run of runs) if (run.type === 'hr') this.addRun(run, start, end);
+      for (const run of runs) if (run.type === 'hr') this.addRun(run, start, end, reach <= now);
     }
   }
 
-  private addRun({ starts, ends, values }: SampleRun, start: number, end: number): void {
+  private addRun(
+    { starts, ends, values }: SampleRun,
+    start: number,
+    end: number,
+    allEnded: boolean,
+  ): void {
     const { sums, readings } = this;
     const { now } = this.sources;
     const after = firstAtLeast(starts, end);
     for (let index = firstAtLeast(starts, start); index < after; index++) {
-      if (ends[index]! > now) continue;
-      const at = ((starts[index]! - start) / MINUTE) | 0;
+      if (!allEnded && ends[index]! > now) continue;
+      const at = ((starts[index]! - start + 0.5) * MINUTES_PER_MS) | 0;
       sums[at]! += values[index]!;
       readings[at]!++;
     }

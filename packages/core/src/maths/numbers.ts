@@ -17,5 +17,17 @@ export function medianOfSorted(sorted: ArrayLike<number>): number {
   return (sorted[(length - 1) >> 1]! + sorted[length >> 1]!) / 2;
 }
 
-export const median = (values: ArrayLike<number>): number =>
-  medianOfSorted(values.length < 3 ? values : new Float64Array(values).sort());
+/** Up to this many values sort faster by insertion than by a call to the engine's sort. */
+const FEW = 24;
+
+export function median(values: readonly number[]): number {
+  if (values.length > FEW) return medianOfSorted(new Float64Array(values).sort());
+  const sorted = values.slice();
+  for (let next = 1; next < sorted.length; next++) {
+    const value = sorted[next]!;
+    let at = next;
+    for (; at > 0 && sorted[at - 1]! > value; at--) sorted[at] = sorted[at - 1]!;
+    sorted[at] = value;
+  }
+  return medianOfSorted(sorted);
+}

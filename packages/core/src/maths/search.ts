@@ -1,7 +1,11 @@
 /** The first index in an ascending list whose value is at least `target`, or the list's length. */
-export function firstAtLeast(sorted: ArrayLike<number>, target: number): number {
+export function firstAtLeast(
+  sorted: ArrayLike<number>,
+  target: number,
+  length = sorted.length,
+): number {
   let low = 0;
-  let high = sorted.length;
+  let high = length;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (sorted[middle]! < target) low = middle + 1;

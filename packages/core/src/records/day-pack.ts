@@ -7,6 +7,16 @@ export interface SampleRun extends SampleKind {
   values: Float64Array;
 }
 
+/** Every run has the same fields in the same order, which keeps the code that reads them fast. */
+export function sampleRun(
+  { type, source, method, provisional }: SampleKind,
+  starts: Float64Array,
+  ends: Float64Array,
+  values: Float64Array,
+): SampleRun {
+  return { type, source, method, provisional, starts, ends, values };
+}
+
 /**
  * The records that start in one UTC day. Packs go by UTC so that a change to the member's zone
  * history never moves a stored record.

@@ -1,6 +1,6 @@
 import { sum } from '../maths/numbers';
 import { DAY } from '../time/units';
-import { type DayPack, dayPack, type SampleRun } from './day-pack';
+import { type DayPack, dayPack, type SampleRun, sampleRun } from './day-pack';
 import type { SampleKind } from './records';
 
 /** A pack as it is stored. Released databases hold this format, so it changes only by migration. */
@@ -68,7 +68,7 @@ export function decodePack({ utcDay, header, readings }: StoredPack): DayPack {
     const values = bytes
       ? new Float64Array(new Uint8Array(take(count)))
       : new Float64Array(take(count * 8));
-    return { ...kind, starts, ends, values };
+    return sampleRun(kind, starts, ends, values);
   });
   return dayPack(utcDay, { runs, sleep, workouts });
 }

@@ -1,4 +1,4 @@
-import type { SampleRun } from './day-pack';
+import { type SampleRun, sampleRun } from './day-pack';
 import { sortDistinct } from './order';
 import type { SampleKind } from './records';
 
@@ -32,6 +32,6 @@ export class RunBuilder {
           (a, b) => starts[a]! - starts[b]! || ends[a]! - ends[b]! || values[a]! - values[b]!,
         );
     const column = (cells: number[]) => new Float64Array(order?.map((at) => cells[at]!) ?? cells);
-    return { ...this.kind, starts: column(starts), ends: column(ends), values: column(values) };
+    return sampleRun(this.kind, column(starts), column(ends), column(values));
   }
 }

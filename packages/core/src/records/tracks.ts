@@ -1,45 +1,56 @@
 import { compareNames } from '../maths/compare';
 import { firstAtLeast } from '../maths/search';
-import type { DayPack } from './day-pack';
+import { type DayPack, type SampleRun, sampleRun } from './day-pack';
 import type { SampleKind, SampleType } from './records';
 import { SAMPLE_TYPES } from './records';
 
 /** The samples of one kind across packs, in order of start. */
-export interface Track extends SampleKind {
-  starts: number[];
-  ends: number[];
-  values: number[];
+export interface Track extends SampleRun {
   /** The greatest length of any sample. */
   longest: number;
 }
 
 export type Tracks = Record<SampleType, Track[]>;
 
-/** Joins up the samples that end by `now`. Heart rate, the bulk of them, stays in its packs. */
-export function tracksOf(packs: readonly DayPack[], now: number): Tracks {
-  const tracks = Object.fromEntries(SAMPLE_TYPES.map((type) => [type, [] as Track[]])) as Tracks;
-  for (const { runs } of packs) {
-    for (const { type, source, method, provisional, starts, ends, values } of runs) {
-      if (type === 'hr') continue;
-      let track = tracks[type].find(
-        (known) =>
-          known.source === source && known.method === method && known.provisional === provisional,
-      );
-      if (!track) {
-        track = { type, source, method, provisional, starts: [], ends: [], values: [], longest: 0 };
-        tracks[type].push(track);
-      }
-      for (let at = 0; at < starts.length; at++) {
-        if (ends[at]! > now) continue;
-        track.starts.push(starts[at]!);
-        track.ends.push(ends[at]!);
-        track.values.push(values[at]!);
-        track.longest = Math.max(track.longest, ends[at]! - starts[at]!);
-      }
+const isSameKind = (a: SampleKind, b: SampleKind) =>
+  a.source === b.source && a.method === b.method && a.provisional === b.provisional;
+
+function joinRuns(runs: SampleRun[], now: number): Track {
+  const most = runs.reduce((count, run) => count + run.starts.length, 0);
+  const starts = new Float64Array(most);
+  const ends = new Float64Array(most);
+  const values = new Float64Array(most);
+  let count = 0;
+  let longest = 0;
+  for (const { starts: ownStarts, ends: ownEnds, values: ownValues } of runs) {
+    for (let at = 0; at < ownStarts.length; at++) {
+      if (ownEnds[at]! > now) continue;
+      starts[count] = ownStarts[at]!;
+      ends[count] = ownEnds[at]!;
+      values[count++] = ownValues[at]!;
+      longest = Math.max(longest, ownEnds[at]! - ownStarts[at]!);
     }
   }
-  for (const type of SAMPLE_TYPES) tracks[type].sort((a, b) => compareNames(a.source, b.source));
-  return tracks;
+  return Object.assign(sampleRun(runs[0]!, starts.subarray(0, count), ends, values), { longest });
+}
+
+/** Joins up the samples that end by `now`. Heart rate, the bulk of them, stays in its packs. */
+export function tracksOf(packs: readonly DayPack[], now: number): Tracks {
+  const kinds = new Map(SAMPLE_TYPES.map((type) => [type, [] as SampleRun[][]]));
+  for (const { runs } of packs) {
+    for (const run of runs) {
+      if (run.type === 'hr') continue;
+      const ofType = kinds.get(run.type)!;
+      const ofKind = ofType.find((known) => isSameKind(known[0]!, run));
+      if (ofKind) ofKind.push(run);
+      else ofType.push([run]);
+    }
+  }
+  const tracks = [...kinds].map(([type, ofType]) => [
+    type,
+    ofType.map((runs) => joinRuns(runs, now)).sort((a, b) => compareNames(a.source, b.source)),
+  ]);
+  return Object.fromEntries(tracks) as Tracks;
 }
 
 /** The indexes of the samples that start from `start` up to, not including, `end`. */

@@ -3,7 +3,7 @@ import type { DayDigest } from '../model/day-digest';
 import type { DayScore, ScoredWorkout } from '../model/day-score';
 import { dayOfDate } from '../time/dates';
 import { MINUTE, MINUTES_PER_DAY } from '../time/units';
-import { loadHistory, strainOf } from './strain';
+import { rankedLoads, strainOf } from './strain';
 
 const PLANNED_ZONES = [2, 3];
 const TIDY_STEP = 5;
@@ -38,7 +38,7 @@ export function planTarget(
   const { load, strain, strainTargetLow: low, strainTargetHigh: high } = score;
   if (strain > high) return { state: 'passed', obstacle: null, options: [] };
 
-  const history = loadHistory(earlier, dayOfDate(score.date));
+  const history = rankedLoads(earlier, dayOfDate(score.date));
   const inBand = PLANNED_ZONES.map((zone): TargetOption => {
     const strainAfter = (minutes: number) => strainOf(load + minutes * zone, history);
     let fromMinutes = 0;
