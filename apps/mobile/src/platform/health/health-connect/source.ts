@@ -1,0 +1,96 @@
+import { DAY, utcDayOf } from '@recovery/core';
+import type { RecordType, SdkAvailabilityStatus } from 'react-native-health-connect';
+import {
+  HEALTH_TYPES,
+  type HealthAccess,
+  type HealthSource,
+  type HealthType,
+} from '../health-source';
+import { readChanges } from './changes';
+import { alwaysReadableFrom, codeOf, explainFailure, type HealthConnect, readAll } from './library';
+import { spanOf } from './origin';
+import { SAMPLE_READERS } from './samples';
+import { sleepRecords, workoutRecords } from './sessions';
+
+const AVAILABLE: (typeof SdkAvailabilityStatus)['SDK_AVAILABLE'] = 3;
+
+function recordTypesOf(type: HealthType): [RecordType, ...RecordType[]] {
+  if (type === 'sleep') return ['SleepSession'];
+  if (type === 'workouts') return ['ExerciseSession'];
+  return SAMPLE_READERS[type].recordTypes;
+}
+
+const permissionFor = (type: HealthType) => recordTypesOf(type)[0];
+
+/**
+ * Without the history permission, reads stop 30 days before the first grant: with an error on some
+ * phones and silently on others. The library cannot say whether that permission is held, so the
+ * day of the oldest record that can be seen marks the limit.
+ */
+async function earliestReadable(connect: HealthConnect, type: HealthType): Promise<number> {
+  const recent = alwaysReadableFrom();
+  const timeRangeFilter = { operator: 'before', endTime: new Date(recent).toISOString() } as const;
+  const starts = [recent];
+  try {
+    for (const recordType of recordTypesOf(type)) {
+      const options = { timeRangeFilter, ascendingOrder: true, pageSize: 1 };
+      const { records } = await connect.readRecords(recordType, options);
+      starts.push(...records.map((record) => spanOf(record).start));
+    }
+  } catch (error) {
+    if (codeOf(error) !== 'PERMISSION_ERROR') throw error;
+    return recent;
+  }
+  return utcDayOf(Math.min(...starts)) * DAY;
+}
+
+/** Android's Health Connect. Before Android 14 it is an app, which may be missing or too old. */
+export function healthConnectSource(
+  connect: HealthConnect,
+  offerInstall: () => Promise<unknown>,
+): HealthSource {
+  const ready = async () => (await connect.getSdkStatus()) === AVAILABLE && connect.initialize();
+
+  async function currentAccess(): Promise<HealthAccess> {
+    const granted = (await ready()) ? await connect.getGrantedPermissions() : [];
+    const names = granted.flatMap((grant) => (grant.accessType === 'read' ? grant.recordType : []));
+    const readable = HEALTH_TYPES.filter((type) => names.includes(permissionFor(type)));
+    return { readable, hidesDenial: false };
+  }
+
+  async function requestAccess(): Promise<HealthAccess> {
+    if (await ready()) {
+      const types = [...new Set(HEALTH_TYPES.map(permissionFor))];
+      await connect.requestPermission([
+        ...types.map((recordType) => ({ accessType: 'read', recordType }) as const),
+        { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+      ]);
+    }
+    return currentAccess();
+  }
+
+  return {
+    requestAccess,
+    currentAccess: () => currentAccess().catch(explainFailure),
+    async readSamples(type, from, to) {
+      const readings = await SAMPLE_READERS[type].read(connect, from, to).catch(explainFailure);
+      return readings.map((reading) => ({ ...reading, type }));
+    },
+    // A session that began the day before has stages in the range.
+    readSleep: async (from, to) =>
+      (await readAll(connect, 'SleepSession', from, to, DAY).catch(explainFailure)).flatMap(
+        sleepRecords,
+      ),
+    readWorkouts: async (from, to) =>
+      (await readAll(connect, 'ExerciseSession', from, to).catch(explainFailure)).flatMap(
+        workoutRecords,
+      ),
+    readChanges: (type, cursor) =>
+      readChanges(connect, recordTypesOf(type), cursor).catch(explainFailure),
+    earliestReadable: (type) => earliestReadable(connect, type).catch(explainFailure),
+    async openSettings() {
+      if (await ready()) connect.openHealthConnectSettings();
+      else await offerInstall();
+    },
+  };
+}

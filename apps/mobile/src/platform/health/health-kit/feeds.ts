@@ -1,0 +1,106 @@
+import type {
+  FilterForSamples,
+  QuantityTypeIdentifier,
+  SampleTypeIdentifier,
+  UnitForIdentifier,
+  WorkoutProxyTyped,
+} from '@kingstinct/react-native-healthkit';
+import type {
+  HrvMethod,
+  Sample,
+  SampleType,
+  SleepRecord,
+  Span,
+  WorkoutRecord,
+} from '@recovery/core';
+import type { Sourced } from '../health-source';
+import type { HealthKit } from './library';
+import { cycleRecord, quantityRecord, sleepRecords, workoutRecord } from './records';
+
+interface Query {
+  limit: number;
+  filter?: Pick<FilterForSamples, 'date'>;
+}
+
+/** One HealthKit type, read as our records. */
+export interface Feed<T extends Span = Span> {
+  identifier: SampleTypeIdentifier;
+  read(kit: HealthKit, query: Query): Promise<Sourced<T>[]>;
+  /** What was added and deleted after the anchor. */
+  follow(
+    kit: HealthKit,
+    query: Query & { anchor?: string },
+  ): Promise<{
+    samples: readonly { startDate: Date; endDate: Date }[];
+    deletedSamples: readonly { uuid: string }[];
+    newAnchor: string;
+  }>;
+}
+
+/** Without a unit, HealthKit answers in whichever one the member prefers. */
+function quantity<Id extends QuantityTypeIdentifier>(
+  type: SampleType,
+  identifier: Id,
+  unit: UnitForIdentifier<Id>,
+  method?: HrvMethod,
+): Feed<Sample> {
+  return {
+    identifier,
+    async read(kit, query) {
+      const samples = await kit.queryQuantitySamples(identifier, { ...query, unit });
+      return samples.map((sample) => quantityRecord(sample, { type, method }));
+    },
+    follow: (kit, query) => kit.queryQuantitySamplesWithAnchor(identifier, { ...query, unit }),
+  };
+}
+
+function category<T extends Span>(
+  identifier: 'HKCategoryTypeIdentifierSleepAnalysis' | 'HKCategoryTypeIdentifierMenstrualFlow',
+  convert: (sample: Parameters<typeof cycleRecord>[0]) => Sourced<T> | Sourced<T>[],
+): Feed<T> {
+  return {
+    identifier,
+    read: async (kit, query) =>
+      (await kit.queryCategorySamples(identifier, query)).flatMap((sample) => convert(sample)),
+    follow: (kit, query) => kit.queryCategorySamplesWithAnchor(identifier, query),
+  };
+}
+
+/** A workout is a handle on native memory, so it is copied and let go. */
+function copyWorkout(handle: WorkoutProxyTyped) {
+  const workout = handle.toJSON();
+  handle.dispose();
+  return workout;
+}
+
+const workouts: Feed<WorkoutRecord> = {
+  identifier: 'HKWorkoutTypeIdentifier',
+  read: async (kit, query) =>
+    (await kit.queryWorkoutSamples(query)).map(copyWorkout).map(workoutRecord),
+  async follow(kit, query) {
+    const page = await kit.queryWorkoutSamplesWithAnchor(query);
+    return { ...page, samples: page.workouts.map(copyWorkout) };
+  },
+};
+
+export const FEEDS: Record<SampleType, Feed<Sample>[]> & {
+  sleep: Feed<SleepRecord>[];
+  workouts: Feed<WorkoutRecord>[];
+} = {
+  hrv: [
+    quantity('hrv', 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN', 'ms', 'sdnn'),
+    quantity('hrv', 'HKQuantityTypeIdentifierHeartRateVariabilityRMSSD', 'ms', 'rmssd'),
+  ],
+  rhr: [quantity('rhr', 'HKQuantityTypeIdentifierRestingHeartRate', 'count/min')],
+  resp: [quantity('resp', 'HKQuantityTypeIdentifierRespiratoryRate', 'count/min')],
+  spo2: [quantity('spo2', 'HKQuantityTypeIdentifierOxygenSaturation', '%')],
+  hr: [quantity('hr', 'HKQuantityTypeIdentifierHeartRate', 'count/min')],
+  // Each device's own samples: scoring takes the largest source of each hour.
+  steps: [quantity('steps', 'HKQuantityTypeIdentifierStepCount', 'count')],
+  bp_sys: [quantity('bp_sys', 'HKQuantityTypeIdentifierBloodPressureSystolic', 'mmHg')],
+  bp_dia: [quantity('bp_dia', 'HKQuantityTypeIdentifierBloodPressureDiastolic', 'mmHg')],
+  glucose: [quantity('glucose', 'HKQuantityTypeIdentifierBloodGlucose', 'mg/dL')],
+  cycle: [category('HKCategoryTypeIdentifierMenstrualFlow', cycleRecord)],
+  sleep: [category('HKCategoryTypeIdentifierSleepAnalysis', sleepRecords)],
+  workouts: [workouts],
+};
