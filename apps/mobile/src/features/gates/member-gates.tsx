@@ -6,6 +6,7 @@ import { UserContext } from '../account/session';
 import { followOtherTabs, loseSession } from '../account/sign-in-out';
 import { useAccountSync } from '../account/use-account-sync';
 import { useAccess } from '../billing/use-access';
+import { Companions } from '../shell/companions';
 import { StorageProvider } from '../storage/storage-provider';
 
 const HealthScreen = lazy(() => import('./health-screen'));
@@ -31,5 +32,11 @@ function AccessGates({ children }: { children: ReactNode }) {
   const subscribed = useAccess();
   useAccountSync();
   if (!healthAsked) return <HealthScreen />;
-  return subscribed ? children : <PaywallScreen />;
+  if (!subscribed) return <PaywallScreen />;
+  return (
+    <>
+      {children}
+      <Companions />
+    </>
+  );
 }

@@ -1,0 +1,61 @@
+import { type Calendar, dateOfDay, type DayScore, HOUR, recoveryBand } from '@recovery/core';
+import { formatDuration, formatRelativeDate, noValue } from '@/components/format';
+import { bands } from '@/features/score-detail/recovery/recovery-words';
+import { type Glance, type GlanceFigure, openAppFrom } from '@/platform/widget/glance';
+import { type ColorRole, palettes } from '@/theme/colors';
+
+const STALE_AFTER = 12 * HOUR;
+
+function figure(
+  label: string,
+  value: string | number,
+  note: string,
+  role?: ColorRole,
+): GlanceFigure {
+  return { label, value: String(value), note, colour: palettes.dark[role ?? 'textSecondary'] };
+}
+
+function recoveryFigure({ recovery, calibrating }: DayScore): GlanceFigure {
+  if (recovery === null) return figure('Recovery', noValue, 'No data');
+  if (calibrating) return figure('Recovery', recovery, 'Calibrating');
+  const { word, color } = bands[recoveryBand(recovery)];
+  return figure('Recovery', recovery, word, color);
+}
+
+function strainFigure(score: DayScore): GlanceFigure {
+  if (score.strainCalibrating) return figure('Strain', score.strain, 'Calibrating');
+  const target = `Target ${score.strainTargetLow}–${score.strainTargetHigh}`;
+  return figure('Strain', score.strain, target, 'strain');
+}
+
+function sleepFigure({ sleep }: DayScore): GlanceFigure {
+  if (!sleep) return figure('Sleep', noValue, 'No night');
+  const note = sleep.kind === 'estimated' ? 'Estimated' : 'Asleep';
+  return figure('Sleep', formatDuration(sleep.asleep), note, 'sleep');
+}
+
+export interface Scored {
+  /** The day that Today opens on. */
+  score: DayScore | null;
+  scoredAt: number;
+  calendar: Calendar;
+  sample: boolean;
+}
+
+/**
+ * What to show from now on without the app's help: the scores, relabelled at midnight, and
+ * "Open app" once they are 12 hours old.
+ */
+export function glancesFor({ score, scoredAt, calendar, sample }: Scored): Glance[] {
+  if (!score) return [openAppFrom(scoredAt)];
+  const figures = [recoveryFigure(score), strainFigure(score), sleepFigure(score)];
+  const staleAt = scoredAt + STALE_AFTER;
+  const midnight = calendar.dayStart(calendar.dayOf(scoredAt) + 1);
+  const fresh = [scoredAt, midnight]
+    .filter((from) => from < staleAt)
+    .map((from) => {
+      const day = formatRelativeDate(score.date, dateOfDay(calendar.dayOf(from)));
+      return { from, heading: sample ? `${day} · Sample data` : day, message: '', figures };
+    });
+  return [...fresh, openAppFrom(staleAt)];
+}

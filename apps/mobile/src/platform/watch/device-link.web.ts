@@ -1,0 +1,3 @@
+import { storageLink } from './storage-link';
+
+export const watchLink = storageLink('phone');
