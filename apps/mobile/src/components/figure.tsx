@@ -15,7 +15,11 @@ export function Figure({ value, unit, variant = 'figure', color, testID }: Props
     <Text variant={variant} color={color} testID={testID}>
       {value}
       {unit ? (
-        <Text variant={variant === 'hero' ? 'body' : 'caption'} color="textSecondary">
+        <Text
+          variant={variant === 'hero' ? 'body' : 'caption'}
+          color="textSecondary"
+          style={{ letterSpacing: 0 }}
+        >
           {` ${unit}`}
         </Text>
       ) : null}

@@ -33,7 +33,7 @@ export function Screen({
   const column = [styles.column, { maxWidth: cap }];
   const frame = {
     backgroundColor: colors.canvas,
-    paddingTop: insets.top + (wide ? space.lg : 0),
+    paddingTop: insets.top + (wide ? space.lg : space.xs),
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };

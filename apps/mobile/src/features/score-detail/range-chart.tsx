@@ -34,13 +34,13 @@ export function RangeChart({ measure, reading, color }: Props) {
         const hasRoom = x(usual) > labelRoom && x(usual) < width - labelRoom;
         return (
           <>
-            <Rect y={middle - 3} width={width} height={6} rx={3} fill={colors.control} />
+            <Rect y={middle - 2} width={width} height={4} rx={2} fill={colors.control} />
             <Rect
-              x={x(from) - dot}
+              x={x(from)}
               y={middle - 5}
-              width={x(to) - x(from) + 2 * dot}
+              width={x(to) - x(from)}
               height={10}
-              rx={5}
+              rx={3}
               fill={wash(colors.textTertiary, 0.38)}
             />
             <Rect x={x(usual) - 1} y={1} width={2} height={18} rx={1} fill={colors.textSecondary} />

@@ -5,12 +5,13 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { StressChart } from '@/features/score-detail/stress/stress-chart';
 import { againstUsualStress, missingStress } from '@/features/score-detail/stress/stress-words';
-import { space } from '@/theme';
+import { space, useLayout } from '@/theme';
 import { CardLabel } from './card-label';
 import { openDetail } from './open-detail';
 
 export function StressCard({ score, calendar }: { score: DayScore; calendar: Calendar }) {
   const { stress } = score;
+  const { twoColumns } = useLayout();
   return (
     <Card
       testID="stress-card"
@@ -31,7 +32,7 @@ export function StressCard({ score, calendar }: { score: DayScore; calendar: Cal
             </Text>
             <Text variant="caption">{againstUsualStress(stress)}</Text>
           </Row>
-          <StressChart score={score} calendar={calendar} height={84} />
+          <StressChart score={score} calendar={calendar} height={twoColumns ? 140 : 84} />
         </>
       )}
     </Card>

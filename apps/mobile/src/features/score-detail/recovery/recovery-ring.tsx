@@ -4,41 +4,45 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 import { noValue } from '@/components/format';
 import { Text } from '@/components/text';
-import { useColors, wash } from '@/theme';
+import { useColors, useLayout, wash } from '@/theme';
 import { bands } from './recovery-words';
-
-const size = 136;
-const thickness = 12;
-const centre = size / 2;
-const ring = {
-  cx: centre,
-  cy: centre,
-  r: centre - thickness / 2,
-  fill: 'none',
-  strokeWidth: thickness,
-};
-const length = 2 * Math.PI * ring.r;
 
 /** The score in its band's colour and word; grey while calibrating. */
 export function RecoveryRing({ score: { recovery, calibrating } }: { score: DayScore }) {
   const colors = useColors();
   const gradient = useId();
+  const size = useLayout().twoColumns ? 176 : 136;
+  const thickness = size * 0.09;
+  const ring = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - thickness) / 2,
+    fill: 'none',
+    strokeWidth: thickness,
+  };
+  const length = 2 * Math.PI * ring.r;
   const band = recovery === null ? null : bands[recoveryBand(recovery)];
   const role = band && !calibrating ? band.color : 'textTertiary';
+  const hue = colors[band && !calibrating ? band.ring : 'textTertiary'];
   const label = band ? `Recovery ${recovery} of 100, ${band.word.toLowerCase()}` : 'No recovery';
   // The round ends add half the thickness each, which would close the ring before 100.
   const arc = recovery === 100 ? length : ((recovery ?? 0) / 100) * (length - thickness);
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.ring}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.ring, { width: size, height: size }]}
+    >
       <Svg width={size} height={size} style={styles.drawing}>
         <Defs>
           <LinearGradient id={gradient} x1="0" y1="1" x2="0" y2="0">
-            <Stop offset="0" stopColor={colors[role]} stopOpacity={0.7} />
-            <Stop offset="1" stopColor={colors[role]} />
+            <Stop offset="0" stopColor={hue} stopOpacity={0.8} />
+            <Stop offset="1" stopColor={hue} />
           </LinearGradient>
         </Defs>
-        <Circle {...ring} stroke={wash(colors[role], 0.16)} />
+        <Circle {...ring} stroke={wash(hue, 0.16)} />
         {band && (
           <Circle
             {...ring}
@@ -66,7 +70,7 @@ export function RecoveryRing({ score: { recovery, calibrating } }: { score: DayS
 }
 
 const styles = StyleSheet.create({
-  ring: { width: size, height: size, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   word: { marginTop: -2 },
 });

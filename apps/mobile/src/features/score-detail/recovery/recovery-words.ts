@@ -1,13 +1,18 @@
 import { CALIBRATION_DAYS, recoveryBand, type DayScore, type RecoveryBand } from '@recovery/core';
-import { capitalise, formatList } from '@/components/format';
-import type { ColorRole } from '@/theme';
+import { formatList } from '@/components/format';
+
 import { measures, recoveryInputs } from '../input-words';
 
-export const bands: Record<RecoveryBand, { word: string; verdict: string; color: ColorRole }> = {
-  high: { word: 'High', verdict: 'Ready for more', color: 'recoveryHigh' },
-  moderate: { word: 'Moderate', verdict: 'Fit for a steady day', color: 'recoveryModerate' },
-  low: { word: 'Low', verdict: 'Take it easy', color: 'recoveryLow' },
-};
+export const bands = {
+  high: { word: 'High', verdict: 'Ready for more', color: 'recoveryHigh', ring: 'ringHigh' },
+  moderate: {
+    word: 'Moderate',
+    verdict: 'Keep it steady',
+    color: 'recoveryModerate',
+    ring: 'ringModerate',
+  },
+  low: { word: 'Low', verdict: 'Take it easy', color: 'recoveryLow', ring: 'ringLow' },
+} as const satisfies Record<RecoveryBand, object>;
 
 export const calibratingLabel = (days: number) => `Calibrating ${days}/${CALIBRATION_DAYS} days`;
 
@@ -19,21 +24,29 @@ export function recoveryVerdict({ recovery, calibrating }: DayScore): string {
 /** Smaller parts than this are not worth a mention. */
 const notablePoints = 4;
 
-/** The one or two inputs that moved the score most, in the direction that it went. */
+const differences = {
+  hrv: { above: 'higher HRV', below: 'lower HRV' },
+  rhr: { above: 'a higher resting heart rate', below: 'a lower resting heart rate' },
+  sleep: { above: 'longer sleep', below: 'shorter sleep' },
+  load: { above: 'harder recent days', below: 'easier recent days' },
+};
+
+/** The one or two inputs that moved the score most. */
 function mainReason({ recoveryParts, inputs }: DayScore): string {
-  const phrases = recoveryParts
+  const [first, second] = recoveryParts
     .filter(({ points }) => Math.abs(points) >= notablePoints)
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points))
     .flatMap(({ input, points }) => {
       if (input === 'limit' || !inputs[input]) return [];
-      const { z, status } = inputs[input];
-      const side = `${status === 'usual' ? 'a little ' : ''}${z > 0 ? 'above' : 'below'}`;
-      return [{ text: `${measures[input].name} is ${side}`, helps: points > 0 }];
+      return {
+        text: differences[input][inputs[input].z > 0 ? 'above' : 'below'],
+        lifts: points > 0,
+      };
     });
-  const [first, second] = phrases;
   if (!first) return 'Everything measured is close to your usual.';
-  const rest = second ? `, ${second.helps === first.helps ? 'and' : 'but'} ${second.text}` : '';
-  return `${capitalise(first.text)} your usual${rest}.`;
+  const opening = `${first.lifts ? 'Lifted' : 'Held back'} by ${first.text}`;
+  if (!second) return `${opening} than usual.`;
+  return `${opening}${second.lifts === first.lifts ? ' and' : ', despite'} ${second.text}.`;
 }
 
 /** Why the score is what it is, and what it had to do without. */

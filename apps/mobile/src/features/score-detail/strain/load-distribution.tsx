@@ -9,6 +9,7 @@ import { useColors, wash } from '@/theme';
 
 const top = 18;
 const floor = 104;
+const leastOwnWidth = 10;
 
 interface Props {
   score: DayScore;
@@ -23,10 +24,10 @@ export function LoadDistribution({ score, history, dayLabel }: Props) {
   const lighter = history.filter((load) => load < score.load).length;
   const heaviest = Math.max(score.load, ...history);
   const y = linearScale([0, Math.max(1, heaviest)], [floor, top]);
-  const summary = `A load of ${formatNumber(score.load)} is more than ${lighter} of your last ${plural(history.length, 'recorded day')}, which range from ${formatNumber(history[0] ?? 0)} to ${formatNumber(history.at(-1) ?? 0)}.`;
+  const summary = `With a load of ${formatNumber(score.load)}, harder than ${lighter} of ${plural(history.length, 'earlier day')}, whose loads range from ${formatNumber(history[0] ?? 0)} to ${formatNumber(history.at(-1) ?? 0)}.`;
 
   function draw(width: number) {
-    const ownWidth = Math.max(10, width / (history.length + 1));
+    const ownWidth = Math.max(leastOwnWidth, width / (history.length + 1));
     const slot = (width - ownWidth) / history.length;
     const gap = slot * 0.3;
     const ownX = lighter * slot;

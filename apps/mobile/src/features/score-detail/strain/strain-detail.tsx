@@ -67,7 +67,7 @@ function Inputs({ score, earlier, now, history }: DetailProps & { history: numbe
           advice={`Workouts add ${formatNumber(score.workoutLoad)} and activity ${formatNumber(score.activityLoad)}. A usual appears after your first recorded day.`}
         />
       )}
-      {workouts && (
+      {workouts && score.workouts.length > 0 && (
         <InputCard
           {...shared}
           measure={measures.workouts}

@@ -14,12 +14,13 @@ export function strainMeaning(
   { load, historyDays, strainCalibrating }: DayScore,
   history: readonly number[],
 ): string {
-  const amount = `A load of ${formatNumber(load)}`;
+  const amount = `a load of ${formatNumber(load)}`;
   if (strainCalibrating) {
-    return `${amount} on a fixed scale, until you have ${CALIBRATION_DAYS} recorded days to compare it with. You have ${historyDays}.`;
+    return `On a fixed scale, with ${amount}, until there are ${CALIBRATION_DAYS} recorded days to compare it with. You have ${historyDays}.`;
   }
   const lighter = history.filter((each) => each < load).length;
-  return `${amount} is more than ${lighter === 0 ? 'none' : lighter} of your last ${plural(historyDays, 'recorded day')}.`;
+  const days = `your last ${plural(historyDays, 'recorded day')}`;
+  return `${lighter === 0 ? `As light as any of ${days}` : `Harder than ${lighter} of ${days}`}, with ${amount}.`;
 }
 
 export function strainSteps(score: DayScore, history: readonly number[]): ScoringStep[] {

@@ -5,7 +5,7 @@ import {
   type TargetOption,
   type TargetPlan,
 } from '@recovery/core';
-import { formatDate } from '@/components/format';
+import { formatDate, formatDuration } from '@/components/format';
 import { isUnderWay, type DetailProps } from '../detail-props';
 
 export const targetLabel = ({ recovery, strainTargetLow, strainTargetHigh }: DayScore) =>
@@ -21,7 +21,7 @@ function listOptions(options: readonly TargetOption[], amount: (option: TargetOp
       const unit = index > 0 ? '' : option.toMinutes === 1 ? ' more minute' : ' more minutes';
       return `${amount(option)}${unit} in zone ${option.zone}`;
     })
-    .join(', or ');
+    .join(',\nor ');
 }
 
 function planWords({ state, obstacle, options }: TargetPlan): {
@@ -74,6 +74,6 @@ export function targetAdvice({ score, earlier, digests, now }: Omit<DetailProps,
   const words = planWords(plan);
   const like =
     example &&
-    `About the size of your ${example.minutes} minutes of ${example.activity} on ${formatDate(example.date)}.`;
+    `About the size of your ${example.activity} on ${formatDate(example.date, 'd MMM')} (${formatDuration(example.minutes)}).`;
   return { headline: words.headline, detail: like ?? words.detail, options: plan.options };
 }

@@ -5,7 +5,7 @@ import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { linearScale, linePath } from '@/components/chart/scale';
 import { formatClockMinute } from '@/components/format';
-import { useColors } from '@/theme';
+import { useColors, wash } from '@/theme';
 import { hourClock } from './stress-words';
 
 interface Props {
@@ -73,6 +73,20 @@ export function StressChart({ score, calendar, height, cursor = null, overlay }:
         ))}
         {cursor !== null && (
           <Line x1={x(cursor)} x2={x(cursor)} y1={0} y2={floor} stroke={colors.textSecondary} />
+        )}
+        {points.map(
+          (point, index) =>
+            point && (
+              <Line
+                key={index}
+                x1={point[0]}
+                x2={point[0]}
+                y1={point[1]}
+                y2={floor}
+                stroke={wash(colors.stress, 0.16)}
+                strokeWidth={5}
+              />
+            ),
         )}
         <Path
           d={linePath(points)}
