@@ -1,0 +1,187 @@
+import { importHealth } from './support/import-health';
+import { expectAccessible, screenshots } from './support/looks';
+import { members } from './support/members';
+import { at, run, steadyMember } from './support/steady-member';
+import { expect, test } from './support/test';
+
+const title = (page) => page.getByRole('heading', { level: 1 });
+
+test('Acceptance 2: five days of data give scores marked "Calibrating 5/14"', async ({
+  app,
+  page,
+}) => {
+  await app.start(steadyMember(5));
+  await expect(page.getByText('Calibrating 5/14')).toBeVisible();
+  await expect(page.getByTestId('recovery-score')).toHaveText(/^\d+$/);
+  await expect(page.getByTestId('recovery-score')).toHaveCSS('color', 'rgb(144, 144, 155)');
+  await expect(page.getByTestId('strain-score')).toHaveText('0');
+  await expect(page.getByTestId('sleep-duration')).toHaveText('7h 30m');
+  await expect(page.getByTestId('reserve-level')).toHaveText(/^\d+ of 100$/);
+  await screenshots(page, 'today-calibrating');
+});
+
+test('Acceptance 3: high HRV and low resting heart rate give a recovery of 67 or more and a target of 60–85', async ({
+  app,
+  page,
+}) => {
+  await app.start(steadyMember(30, { hrv: 62, rhr: 52 }));
+  await expect(page.getByText('Target 60–85')).toBeVisible();
+  expect(Number(await page.getByTestId('recovery-score').innerText())).toBeGreaterThanOrEqual(67);
+  await expect(page.getByTestId('recovery-card')).toContainText(
+    'Lifted by higher HRV and a lower resting heart rate.',
+  );
+  await expect(page.getByText('Calibrating')).toHaveCount(0);
+  await screenshots(page, 'today-high');
+});
+
+test('a low recovery lowers the target and says why', async ({ app, page }) => {
+  await app.start(steadyMember(30, { hrv: 35, rhr: 55 }));
+  await expect(page.getByText('Target 15–35')).toBeVisible();
+  await expect(page.getByTestId('recovery-card')).toContainText(
+    /Low.*Take it easy.*Held back by lower HRV/,
+  );
+  await screenshots(page, 'today-low');
+});
+
+test('the first screenful says how the member is and what to do, and every block opens', async ({
+  app,
+  page,
+}) => {
+  await app.start(members.ordinary());
+  for (const id of ['recovery-score', 'target-advice', 'sleep-duration', 'reserve-level']) {
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  }
+  await expectAccessible(page);
+  await screenshots(page, 'today');
+
+  const paths = {
+    Recovery: 'score/recovery',
+    Strain: 'score/strain',
+    Stress: 'score/stress',
+    Sleep: 'sleep',
+    Reserve: 'reserve',
+    Vitals: 'vitals',
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await page.getByRole('button', { name: new RegExp(`^${name}`, 'i') }).click();
+    await expect(page).toHaveURL(`/${path}?date=2026-12-16`);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page).toHaveURL('/settings');
+});
+
+test('doing the minutes that Today names lands in the band, and more passes it', async ({
+  app,
+  page,
+}) => {
+  const member = steadyMember(30);
+  await app.start(member);
+  const advice = page.getByTestId('target-advice');
+  await expect(advice).toHaveText(/^\d+–\d+ more minutes in zone 2,\sor \d+–\d+ in zone 3$/);
+  await expect(page.getByTestId('strain-card')).toContainText('About the size of your running on');
+  const least = parseInt(await advice.innerText());
+
+  async function record(...workouts) {
+    await importHealth(page, {
+      ...member.health,
+      workouts: [...member.health.workouts, ...workouts],
+    });
+    await page.goto('/');
+  }
+  await record(run(least, at('08:00')));
+  await expect(advice).toHaveText('Target reached');
+  const strain = Number(await page.getByTestId('strain-score').innerText());
+  expect(strain).toBeGreaterThanOrEqual(40);
+  expect(strain).toBeLessThanOrEqual(60);
+
+  await record(run(least, at('08:00')), run(30, at('10:00')));
+  await expect(advice).toHaveText('Target passed');
+});
+
+test('late at night the target is out of reach, and after midnight yesterday stands', async ({
+  app,
+  page,
+}) => {
+  await app.start({ ...steadyMember(30), now: at('23:50') });
+  await expect(page.getByTestId('target-advice')).toHaveText('Target out of reach today');
+  const recovery = await page.getByTestId('recovery-score').innerText();
+
+  for (const clock of ['00:10', '11:50']) {
+    await app.setNow(at(clock, -1));
+    await app.foreground();
+    await expect(title(page)).toHaveText('Yesterday');
+    await expect(page.getByText('These are yesterday’s scores')).toBeVisible();
+    await expect(page.getByTestId('recovery-score')).toHaveText(recovery);
+  }
+  await screenshots(page, 'today-small-hours');
+
+  await app.setNow(at('12:10', -1));
+  await expect(title(page)).toHaveText('Today');
+  await expect(page.getByTestId('sleep-card')).toContainText('No night recorded');
+  await expect(page.getByText('No recovery score')).toBeVisible();
+  await expect(page.getByText('Default target 40–60')).toBeVisible();
+  await expect(page.getByText('Calibrating')).toHaveCount(0);
+  await screenshots(page, 'today-no-night');
+});
+
+test('any earlier day is a step or a calendar away, and survives a reload', async ({
+  app,
+  page,
+}) => {
+  await app.start(steadyMember(30));
+  await expect(page.getByRole('button', { name: 'Next day' })).toBeDisabled();
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(title(page)).toHaveText('Yesterday');
+  await expect(page.getByTestId('sleep-duration')).toHaveText('7h 50m');
+  await expect(page.getByTestId('strain-card')).toContainText('Running 21m');
+
+  await page.getByRole('button', { name: 'choose a day' }).click();
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await expect(page.getByRole('button', { name: 'Monday 16 February 2026' })).toBeDisabled();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Tuesday 17 February 2026' }).click();
+  await page.reload();
+  await expect(title(page)).toHaveText('17 Feb');
+  await expect(page.getByText('Calibrating 1/14')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(title(page)).toHaveText('Today');
+  for (const date of ['2026-02-30', 'soon', '2031-01-01']) {
+    await page.goto(`/?date=${date}`);
+    await expect(page.getByTestId('sleep-duration')).toHaveText('7h 30m');
+    await expect(title(page)).toHaveText('Today');
+  }
+});
+
+test('an old export opens on its last day and says so', async ({ app, page }) => {
+  await app.start({ ...steadyMember(30), now: '2027-01-06T09:00:00Z' });
+  await expect(title(page)).toHaveText('18 Mar');
+  await expect(page.getByText('Your data ends on Wednesday 18 March 2026')).toBeVisible();
+  await expect(page.getByTestId('sleep-duration')).toHaveText('7h 30m');
+  await expect(page.getByRole('button', { name: 'Next day' })).toBeDisabled();
+});
+
+test('without a watch, Today scores from sleep and says what is missing', async ({ app, page }) => {
+  await app.start(members.phoneOnly());
+  await expect(page.getByTestId('recovery-score')).toHaveText(/^\d+$/);
+  await expect(page.getByTestId('recovery-card')).toContainText(
+    'Scored without HRV or resting heart rate',
+  );
+  await expect(page.getByTestId('stress-card')).toContainText('Needs a watch');
+  await expect(page.getByTestId('sleep-card')).toContainText('Estimated from time in bed');
+  await screenshots(page, 'today-phone-only');
+});
+
+test('sample data is labelled, and gone in one tap', async ({ app, page }) => {
+  await app.start();
+  await page.getByRole('button', { name: 'Try sample data' }).click();
+  await expect(page.getByText('Sample data, not yours')).toBeVisible();
+  await page.getByTestId('recovery-card').click();
+  await expect(page.getByText('Sample data', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Remove' }).click();
+  await expect(page.getByText('No health data yet')).toBeVisible();
+  await expect(page.getByTestId('recovery-card')).toHaveCount(0);
+});
