@@ -54,7 +54,10 @@ test('an export is read on the device, summed up and kept', async ({ app, page }
   expect(await storedToday(page)).not.toContain('Calibrating');
 });
 
-test('an older export, then a newer one, twice, equal the newer alone', async ({ app, page }) => {
+test('a newer export adds its days, and importing either again changes nothing', async ({
+  app,
+  page,
+}) => {
   const older = await exportOf(10, now - 3 * 86_400_000);
   await app.start({ now, health: older.zip });
   const before = await storedToday(page);
@@ -87,7 +90,7 @@ test('a cancelled or killed import leaves the earlier data whole', async ({ app,
   await underWay();
   expect(await storedToday(page)).toBe(before);
   await page.goto('/?date=2026-10-01');
-  await expect(page.getByRole('main')).not.toContainText(/1 Oct/);
+  await expect(page.getByRole('main')).toContainText('Nothing recorded');
 });
 
 test('a wrong, empty or cut-off file gets one sentence', async ({ app, page }) => {
