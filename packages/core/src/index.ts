@@ -65,3 +65,7 @@ export {
   usualStages,
 } from './sleep-outlook/usual-night';
 export { type AgainstUsual, strainInputs, stressInputs } from './explain/day-inputs';
+export * from './reserve-outlook/curve';
+export * from './reserve-outlook/rest-of-day';
+export * from './reserve-outlook/statement';
+export * from './reserve-outlook/usual-curve';

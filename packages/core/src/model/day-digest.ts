@@ -31,8 +31,6 @@ export interface DayDigest {
   counts: boolean;
   hasWakingHr: boolean;
   hasHr: boolean;
-  /** The reserve at the day's start and at the end of each hour; empty without records. */
-  reserveByHour: number[];
   /** The latest values up to this day, however old. */
   restingHr: number | null;
   close: number | null;

@@ -1,7 +1,6 @@
 import type { History } from '../baselines/history';
 import { clamp, round } from '../maths/numbers';
 import type { ReserveCause, ReserveEvent } from '../model/day-score';
-import { HOUR } from '../time/units';
 import { RESERVE_RULES, type ReserveChange, reserveChanges, type ReserveInputs } from './changes';
 
 const KINDS: Record<ReserveCause, ReserveEvent['kind']> = {
@@ -47,15 +46,4 @@ export function reserveEvents(open: number, day: ReserveInputs): ReserveEvent[] 
     shown = level;
   }
   return events;
-}
-
-/** The level at the day's start and at the end of each of its hours so far. */
-export function levelsByHour(open: number, events: readonly ReserveEvent[], day: ReserveInputs) {
-  const levels: number[] = [];
-  let passed = 0;
-  for (let hour = 0; hour <= day.hours.length; hour++) {
-    while (passed < events.length && events[passed]!.time <= day.start + hour * HOUR) passed++;
-    levels.push(passed > 0 ? events[passed - 1]!.level : open);
-  }
-  return levels;
 }

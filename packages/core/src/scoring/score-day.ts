@@ -8,7 +8,7 @@ import type { DayDigest } from '../model/day-digest';
 import type { DayScore } from '../model/day-score';
 import { strainTargetFor } from '../recovery/bands';
 import { scoreRecovery } from '../recovery/recovery';
-import { levelsByHour, openingReserve, reserveEvents } from '../reserve/reserve';
+import { openingReserve, reserveEvents } from '../reserve/reserve';
 import { summarise } from '../sleep/offer';
 import { scoreSleep } from '../sleep/score-sleep';
 import { recentLoadValues } from '../strain/recent-load';
@@ -93,7 +93,6 @@ export function scoreDay(today: ScoringDay, history: History) {
     hasWatch: hasHr || history.lastDayWithHr > day - BASELINE_DAYS,
   };
 
-  let reserveByHour: number[] = [];
   if (score.hasRecords) {
     const { open, restarted } = openingReserve(day, history);
     const events = reserveEvents(open, score);
@@ -101,7 +100,6 @@ export function scoreDay(today: ScoringDay, history: History) {
     score.reserveRestarted = restarted;
     score.reserveEvents = events;
     score.reserve = events[events.length - 1]?.level ?? open;
-    reserveByHour = levelsByHour(open, events, score);
   }
 
   const digest: DayDigest = {
@@ -117,7 +115,6 @@ export function scoreDay(today: ScoringDay, history: History) {
     counts: strain.counts,
     hasWakingHr: minutes.whole.withHr > 0,
     hasHr,
-    reserveByHour,
     restingHr,
     close: score.reserve ?? history.latest?.close ?? null,
   };
