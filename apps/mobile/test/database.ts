@@ -28,7 +28,14 @@ export async function testConnection(file?: Uint8Array) {
     },
     close: async () => sqlite.close(),
     /** The file as a kill would leave it: an open transaction is rolled back. */
-    file: () => sqlite.export(),
+    file() {
+      try {
+        sqlite.run('rollback');
+      } catch {
+        // No transaction was open.
+      }
+      return sqlite.export();
+    },
   };
   return connection satisfies Connection;
 }

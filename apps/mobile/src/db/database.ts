@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
-import { explainStorageError } from './storage-error';
+import { throwExplained } from './storage-error';
 
 export type SqlValue = string | number | null;
 
@@ -53,14 +53,12 @@ export async function atomically<T>(connection: Connection, work: () => Promise<
 /** One queue holds statements and whole transactions, so no reader sees half a write. */
 export function createDatabase(name: string, connection: Connection): Database {
   const queue = pLimit(1);
-  const inTurn = <T>(work: () => Promise<T>) =>
-    queue(work).catch((error: unknown) => Promise.reject(explainStorageError(error)));
   const direct = queriesOver((sql, params) => connection.query(sql, params));
-  const queued = queriesOver((sql, params) => inTurn(() => connection.query(sql, params)));
+  const queued = queriesOver((sql, params) => queue(() => connection.query(sql, params)));
   return Object.assign(queued as Queries, {
     name,
     transaction: <T>(work: (tx: Queries) => Promise<T>) =>
-      inTurn(() => atomically(connection, () => work(direct))),
+      queue(() => atomically(connection, () => work(direct))).catch(throwExplained),
     close: () => queue(() => connection.close()),
   });
 }

@@ -1,6 +1,7 @@
 import { type QueryKey, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Database } from './database';
+import { throwExplained } from './storage-error';
 
 export const DatabaseContext = createContext<Database | null>(null);
 
@@ -25,7 +26,7 @@ export function useStoredMutation<Input = void, Result = unknown>(
   const db = useDatabase();
   const queries = useQueryClient();
   return useMutation({
-    mutationFn: (input: Input) => write(db, input),
+    mutationFn: (input: Input) => write(db, input).catch(throwExplained),
     onSuccess: () => queries.invalidateQueries({ queryKey: [subject] }),
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, max, sql } from 'drizzle-orm';
 import murmurHash from 'imurmurhash';
 import type { Queries } from '@/db/database';
 import { recordIds } from '@/db/schema';
@@ -40,6 +40,14 @@ export async function unindexDays(
     .where(and(eq(recordIds.type, type), inArray(recordIds.utcDay, days)))
     .returning({ utcDay: recordIds.utcDay });
   return rows.map((row) => row.utcDay);
+}
+
+export async function lastIndexedDay(db: Queries, type: HealthType): Promise<number | null> {
+  const [row] = await db
+    .select({ utcDay: max(recordIds.utcDay) })
+    .from(recordIds)
+    .where(eq(recordIds.type, type));
+  return row?.utcDay ?? null;
 }
 
 /** The UTC days that hold any of these records. A clash of hashes only adds a day to read. */

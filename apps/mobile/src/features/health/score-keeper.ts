@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Database, Queries } from '@/db/database';
 import type { Profile } from '@/db/schema';
-import { StorageError } from '@/db/storage-error';
+import { explainStorageError, StorageError } from '@/db/storage-error';
 import { readProfile } from '@/features/profile/profile-store';
 import { type Overview, readOverview } from '@/features/scores/overview';
 import { updateScores } from '@/features/scores/update-scores';
@@ -32,7 +32,7 @@ export interface Surroundings {
 }
 
 const scoringFailure = (error: unknown) =>
-  error instanceof StorageError
+  explainStorageError(error) instanceof StorageError
     ? 'Storage on this device is full, so scores are not up to date. Free some space.'
     : 'Scores could not be brought up to date. Your data is unchanged.';
 

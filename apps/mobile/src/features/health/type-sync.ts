@@ -4,7 +4,7 @@ import type { Queries } from '@/db/database';
 import { syncPositions } from '@/db/schema';
 import type { HealthSource, HealthType } from '@/platform/health/health-source';
 import { readDays, storeDays } from './read-days';
-import { daysHolding } from './record-index';
+import { daysHolding, lastIndexedDay } from './record-index';
 
 /** Enough for 90 days of load history behind each of the last 30 days. */
 const historyDays = 126;
@@ -26,12 +26,12 @@ type Position = typeof syncPositions.$inferSelect;
 const daysFrom = (first: number, last: number) =>
   Array.from({ length: Math.max(0, last - first + 1) }, (_, at) => first + at);
 
-/** Neighbouring days as runs of at most `size`, newest first. */
+/** Neighbouring days as runs of at most `size`, oldest first. */
 function runsOf(days: Iterable<number>, size: number): number[][] {
   const runs: number[][] = [];
-  for (const day of [...days].sort((a, b) => b - a)) {
+  for (const day of [...days].sort((a, b) => a - b)) {
     const run = runs.at(-1);
-    if (run && run.length < size && run[0] === day + 1) run.unshift(day);
+    if (run && run.length < size && run.at(-1) === day - 1) run.push(day);
     else runs.push([day]);
   }
   return runs;
@@ -61,7 +61,7 @@ export class TypeSync {
     const goalDay = stored?.goalDay ?? today - historyDays + 1;
     const resumes = stored && !expired;
     const recentFrom = resumes
-      ? Math.min(stored.newestDay, today) - unsettledDays + 1
+      ? await this.firstUnsettledDay(stored, today)
       : Math.max(today - firstReadDays + 1, this.firstReadable);
     const stale = await daysHolding(db, this.type, staleIds);
     const touched = changed.flatMap(({ start, end }) =>
@@ -84,6 +84,14 @@ export class TypeSync {
     const from = oldestDay - Math.min(days, this.daysLeft);
     await this.read(daysFrom(from, oldestDay - 1), []);
     await this.save({ ...this.position, oldestDay: from });
+  }
+
+  private async firstUnsettledDay({ newestDay }: Position, today: number): Promise<number> {
+    const unsettled = Math.min(newestDay, today) - unsettledDays + 1;
+    if (!this.context.hidesDenial) return unsettled;
+    // Every day since the last record may have been denied, and may be allowed by now.
+    const lastWithRecords = (await lastIndexedDay(this.context.db, this.type)) ?? -Infinity;
+    return Math.min(unsettled, Math.max(lastWithRecords, today - historyDays + 1));
   }
 
   private async collectChanges(from: string | null) {

@@ -1,37 +1,43 @@
-import type { Comparison, DayScore, Night } from '@recovery/core';
+import type { DayScore, Night } from '@recovery/core';
 import { capitalise, formatNumber, plural } from '@/components/format/numbers';
 
 export type Figure = 'recovery' | 'sleep';
 
-function nightReason(before: Night | null, after: Night | null): string | null {
-  if (!after) return before && `the night from ${before.source} was removed`;
-  if (!before) return `${after.source} added the night`;
+function nightReasons(before: Night | null, after: Night | null): string[] {
+  if (!after) return before ? [`the night from ${before.source} was removed`] : [];
+  if (!before) return [`${after.source} added the night`];
   if (before.source !== after.source) {
-    return `the night now comes from ${after.source}, not ${before.source}`;
+    return [`the night now comes from ${after.source}, not ${before.source}`];
   }
   const added = after.asleep - before.asleep;
-  if (added === 0) return null;
-  return `${after.source} ${added > 0 ? 'added' : 'removed'} ${plural(Math.abs(added), 'minute')}`;
+  const minutes = plural(Math.abs(added), 'minute');
+  return added === 0 ? [] : [`${after.source} ${added > 0 ? 'added' : 'removed'} ${minutes}`];
 }
 
-function readingReason(
-  name: string,
-  unit: string,
-  before: Comparison | null,
-  after: Comparison | null,
-): string | null {
-  if (!after) return before && `${name} was removed`;
-  if (!before) return after.source ? `${after.source} added ${name}` : `${name} arrived`;
-  const [from, to] = [formatNumber(before.today, 1), formatNumber(after.today, 1)];
-  return from === to ? null : `${name} went from ${from} to ${to} ${unit}`;
+const readings = [
+  { input: 'hrv', name: 'HRV', unit: 'ms' },
+  { input: 'rhr', name: 'resting heart rate', unit: 'bpm' },
+] as const;
+
+function readingReasons(before: DayScore, after: DayScore, decimals: number): string[] {
+  return readings.flatMap(({ input, name, unit }) => {
+    const [old, current] = [before.inputs[input], after.inputs[input]];
+    if (!current) return old ? `${name} was removed` : [];
+    if (!old) return current.source ? `${current.source} added ${name}` : `${name} arrived`;
+    const [from, to] = [old, current].map(({ today }) => formatNumber(today, decimals));
+    return from === to ? [] : `${name} went from ${from} to ${to} ${unit}`;
+  });
 }
 
-function inputReasons({ inputs: before }: DayScore, { inputs: after }: DayScore) {
-  return [
-    readingReason('HRV', 'ms', before.hrv, after.hrv),
-    readingReason('resting heart rate', 'bpm', before.rhr, after.rhr),
-    before.load?.today === after.load?.today ? null : 'your load on the days before changed',
+function recoveryReasons(before: DayScore, after: DayScore): string[] {
+  const loadMoved = before.inputs.load?.today !== after.inputs.load?.today;
+  const reasons = [
+    ...nightReasons(before.sleep, after.sleep),
+    ...readingReasons(before, after, 0),
+    ...(loadMoved ? ['your load on the days before changed'] : []),
   ];
+  // A fraction of a unit is only worth naming when nothing else moved.
+  return reasons.length > 0 ? reasons : readingReasons(before, after, 2);
 }
 
 /** Why a figure differs between two scorings of one day. */
@@ -40,10 +46,8 @@ export function changeReason(figure: Figure, before: DayScore, after?: DayScore)
   if (JSON.stringify(before.correction) !== JSON.stringify(after.correction)) {
     return after.correction ? 'You corrected this night' : 'You undid your correction';
   }
-  const reasons = [
-    nightReason(before.sleep, after.sleep),
-    ...(figure === 'recovery' ? inputReasons(before, after) : []),
-  ].filter((reason) => reason !== null);
+  const reasons =
+    figure === 'sleep' ? nightReasons(before.sleep, after.sleep) : recoveryReasons(before, after);
   if (reasons.length === 0) return 'Changes to earlier days moved your usual';
   const sentence = reasons.join('; ');
   // A source such as "iPhone" keeps its own spelling.

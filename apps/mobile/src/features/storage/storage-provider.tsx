@@ -2,6 +2,7 @@ import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { claimStorage } from '@/db/claim-storage';
 import { closeAccountData } from '@/db/open-databases';
+import { explainStorageError } from '@/db/storage-error';
 import { DatabaseContext } from '@/db/use-database';
 import { keepCurrent } from '@/features/health/keep-current';
 import { HealthSessionContext } from '@/features/health/session-context';
@@ -37,7 +38,7 @@ function AccountStorage({ accountId, birthYear, children, onRetry }: Props & { o
       .then(() => openAccount({ accountId, birthYear }, appQueries, closing.signal))
       .then(
         (opened) => report({ step: 'open', opened }),
-        (error: unknown) => report({ step: 'failed', error }),
+        (error: unknown) => report({ step: 'failed', error: explainStorageError(error) }),
       );
     return () => {
       closing.abort();
