@@ -7,7 +7,9 @@ import {
   startTrial,
   submitCredentials,
 } from './support/gates';
+import { chooseFile, expectImported, fileOf } from './support/import-health';
 import { expectAccessible, screenshots } from './support/looks';
+import { members } from './support/members';
 import { expect, test } from './support/test';
 
 test('Acceptance 1: birth year 2010 is blocked with the age message', async ({ app, page }) => {
@@ -19,8 +21,10 @@ test('Acceptance 1: birth year 2010 is blocked with the age message', async ({ a
   await expect(page.getByLabel('Email')).toHaveCount(0);
   await screenshots(page, 'too-young');
 
-  await page.goto('/settings');
-  await expectWelcome(page);
+  for (const link of ['/', '/settings', '/score/recovery', '/_sitemap', '/no-such-page']) {
+    await page.goto(link);
+    await expectWelcome(page);
+  }
   expect(app.server.requestsTo('register')).toEqual([]);
 });
 
@@ -105,6 +109,18 @@ test('a fresh install reaches Today on the real server', async ({ app, page, rea
   await page.reload();
   await app.expectToday();
   await expect(page.getByText(/sample data/i).first()).toBeVisible();
+});
+
+test('a file opened at the health gate is scored behind the paywall', async ({ app, page }) => {
+  const { health, now, zone } = members.ordinary();
+  await app.install({ now, zone });
+  await enterBirthYear(page);
+  await submitCredentials(page, 'Create account');
+  await chooseFile(page, fileOf('health.json', JSON.stringify(health)));
+  await expectImported(page);
+  await button(page, 'See your scores').click();
+  await startTrial(page);
+  await expect(button(page, /^Recovery \d+/)).toBeVisible();
 });
 
 for (const fault of ['slow', 'down', 'nonsense', 'server_error'] as const) {

@@ -86,7 +86,7 @@ const config: ExpoConfig = {
   plugins: [
     // Plugins edit in reverse order, so the first has the last word.
     './plugins/without-push.ts',
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     'expo-sqlite',
     [
       'expo-splash-screen',

@@ -5,7 +5,7 @@ import { announceAccessEnded } from './access-events';
 import { loadAccountState, useAccountState } from './account-state';
 import { storedSession } from './session';
 
-/** The id of an account that the server has deleted, kept until this device holds nothing of it. */
+/** The id of an account that is being erased, kept until this device holds nothing of it. */
 const unfinishedErase = deviceValue<string>('unfinished-erase');
 
 /**

@@ -16,7 +16,7 @@ export default function EntryFlow({ returning }: { returning?: User }) {
     return (
       <SignInScreen
         birthYear={birthYear}
-        endedEmail={returning?.email}
+        returning={returning}
         onBack={() => setAgePassed(false)}
       />
     );

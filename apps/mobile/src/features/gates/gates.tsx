@@ -19,7 +19,7 @@ const failures = {
   },
   'erase-failed': {
     title: 'The deletion is not finished',
-    message: 'Your account is gone from the server, but some of its data is still on this device.',
+    message: 'Some of your data is still on this device.',
   },
 };
 

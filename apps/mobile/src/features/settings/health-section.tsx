@@ -28,12 +28,14 @@ export function HealthSection() {
             onPress={() => action.mutate(access === 'unasked' ? requestAccess : openAccessSettings)}
           />
         )}
-        <ListRow
-          icon="document-outline"
-          title="Import health data"
-          subtitle="From an Apple Health export"
-          onPress={() => router.push('/import')}
-        />
+        {!hasHealthStore && (
+          <ListRow
+            icon="document-outline"
+            title="Import health data"
+            subtitle="From an Apple Health export"
+            onPress={() => router.push('/import')}
+          />
+        )}
         <SwitchRow
           icon="flask-outline"
           title="Sample data"

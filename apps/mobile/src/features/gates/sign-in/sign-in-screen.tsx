@@ -1,3 +1,4 @@
+import type { User } from '@recovery/contract';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Notice } from '@/components/notice';
@@ -5,13 +6,14 @@ import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import { useAccountState } from '../../account/account-state';
+import { ForgetAccount } from './forget-account';
 import { GoogleButton } from './google-button';
 import { modeLabels, PasswordForm, type Mode } from './password-form';
 
 interface Props {
   birthYear: number;
-  /** The address of the member whose session the server has ended. */
-  endedEmail?: string;
+  /** The member whose session the server has ended. */
+  returning?: User;
   onBack: () => void;
 }
 
@@ -21,21 +23,22 @@ const modes = (['register', 'login'] as const).map((value) => ({
 }));
 const platform = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
 
-export function SignInScreen({ birthYear, endedEmail, onBack }: Props) {
-  const [mode, setMode] = useState<Mode>(endedEmail ? 'login' : 'register');
+export function SignInScreen({ birthYear, returning, onBack }: Props) {
+  const [mode, setMode] = useState<Mode>(returning ? 'login' : 'register');
   const googleClientId = useAccountState((state) => state.config?.googleClientIds[platform]);
   return (
     <Screen title={modeLabels[mode]} back={onBack} width="form">
-      {endedEmail && (
+      {returning && (
         <Notice message="Your session has ended, so please sign in again. Your data is still on this device." />
       )}
       <SegmentedControl label="Account" options={modes} value={mode} onChange={setMode} />
-      <PasswordForm mode={mode} birthYear={birthYear} initialEmail={endedEmail ?? ''} />
+      <PasswordForm mode={mode} birthYear={birthYear} initialEmail={returning?.email ?? ''} />
       {googleClientId && <GoogleButton clientId={googleClientId} birthYear={birthYear} />}
       <Text variant="caption" color="textTertiary" align="center">
         An account holds your subscription. Your health records stay on this device, and are never
         sold or used for advertising.
       </Text>
+      {returning && <ForgetAccount user={returning} />}
     </Screen>
   );
 }
