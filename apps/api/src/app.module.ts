@@ -4,6 +4,7 @@ import { AttachmentsModule } from './attachments/attachments.module';
 import { AuthModule } from './auth/auth.module';
 import { DATABASE, type Database } from './db/database';
 import { EntitlementsModule } from './entitlements/entitlements.module';
+import { FoodsModule } from './foods/foods.module';
 import { RateLimitModule } from './rate-limit/rate-limited';
 import { SETTINGS, type Settings } from './settings';
 import { StatusModule } from './status/status.module';
@@ -14,6 +15,7 @@ import { StatusModule } from './status/status.module';
     AttachmentsModule,
     AuthModule,
     EntitlementsModule,
+    FoodsModule,
     RateLimitModule,
     StatusModule,
   ],

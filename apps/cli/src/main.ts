@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { foodsCommand } from './foods-command';
 import { scoreCommand } from './score/score-command';
 import { serveCommand } from './serve-command';
 
@@ -7,9 +8,10 @@ program
   .name('recovery-tracker')
   .description('Scores health data and serves the app.')
   .addCommand(serveCommand)
-  .addCommand(scoreCommand);
+  .addCommand(scoreCommand)
+  .addCommand(foodsCommand);
 
-for (const command of [program, ...program.commands]) {
+for (const command of [program, ...program.commands, ...foodsCommand.commands]) {
   command.configureOutput({ outputError: (message) => fail(message.replace(/^error: /, '')) });
 }
 

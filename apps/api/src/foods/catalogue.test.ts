@@ -38,6 +38,10 @@ describe('searchFoods', () => {
     expect(names('quince', foods)).toEqual(['Quinces, raw, whole', 'Sauce, quince']);
   });
 
+  it('does not take a product for a misspelt plain food', () => {
+    expect(names('cheerios')[0]).toBe('Cheerios');
+  });
+
   it('ignores accents and finds a brand', () => {
     const foods = [loaded('Crème fraîche', { brand: 'Président' })];
     expect(names('president creme', foods)).toEqual(['Crème fraîche']);

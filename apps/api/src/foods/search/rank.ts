@@ -1,5 +1,5 @@
 import type { FoodRecord } from '../food-record';
-import { isTypoOf, namedWords, searchWords } from './words';
+import { namedWords, searchWords, slipsBetween } from './words';
 
 const RESULT_LIMIT = 25;
 const MOST_QUERY_WORDS = 8;
@@ -7,7 +7,9 @@ const MOST_QUERY_WORDS = 8;
 /** The lowest total cost ranks first. */
 const COST = {
   unfinishedWord: 6,
-  typo: 12,
+  typo: 9,
+  /** Times the share of the word that is mistyped: "coke" is unlikely to mean "cake". */
+  mistypedShare: 24,
   /** In "Bread, egg" the query "egg" only describes the food. */
   wordAfterComma: 4,
   /** "Egg white" is further from "egg" than "Egg, boiled" is. */
@@ -17,7 +19,7 @@ const COST = {
   packaged: 13,
 };
 
-export interface Candidate {
+interface Candidate {
   food: FoodRecord;
   words: string[];
   /** The words before the name's first comma or bracket, which say what the food is. */
@@ -32,7 +34,7 @@ export function queryWords(query: string): string[] {
   return [...new Set(searchWords(query))].slice(0, MOST_QUERY_WORDS);
 }
 
-/** The candidates that match every word, best first. Equals keep their order; twins appear once. */
+/** The candidates that match every word, best first. Equals keep their order; a name appears once. */
 export function rankFoods(query: string[], candidates: Candidate[]): FoodRecord[] {
   if (query.length === 0) return [];
   const matchers = query.map(wordMatcher);
@@ -42,7 +44,7 @@ export function rankFoods(query: string[], candidates: Candidate[]): FoodRecord[
     .sort((a, b) => a.cost - b.cost);
   const distinct = new Map<string, FoodRecord>();
   for (const { candidate } of ranked) {
-    const key = `${candidate.words.join(' ')}/${Math.round(candidate.food.kcal)}`;
+    const key = candidate.words.join(' ');
     if (!distinct.has(key)) distinct.set(key, candidate.food);
   }
   return [...distinct.values()].slice(0, RESULT_LIMIT);
@@ -62,7 +64,7 @@ function wordMatcher(typed: string): WordMatcher {
 
 function inexactCost(typed: string, word: string): number {
   if (word.startsWith(typed)) return COST.unfinishedWord;
-  return isTypoOf(typed, word) ? COST.typo : Infinity;
+  return COST.typo + (COST.mistypedShare * slipsBetween(typed, word)) / typed.length;
 }
 
 function totalCost(matchers: WordMatcher[], { food, words, head }: Candidate): number {

@@ -8,7 +8,8 @@ export function searchWords(text: string): string[] {
   const plain = text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '');
+    .replace(/[\p{M}'’]/gu, '')
+    .replaceAll('yoghurt', 'yogurt');
   return (plain.match(/[\p{L}\p{N}]+/gu) ?? [])
     .filter((word) => !FILLERS.has(word) && word.length <= LONGEST_WORD)
     .map(foldPlural);
@@ -32,10 +33,11 @@ export function slipsAllowed(typed: string): number {
   return typed.length < 7 ? 1 : 2;
 }
 
-/** Whether `typed` could be a slip of the fingers for `word`. */
-export function isTypoOf(typed: string, word: string): boolean {
+/** How many slips of the fingers turn `word` into `typed`; Infinity if too many to be a typo. */
+export function slipsBetween(typed: string, word: string): number {
   const allowed = slipsAllowed(typed);
-  if (allowed === 0 || Math.abs(typed.length - word.length) > allowed) return false;
-  if (typed[0] !== word[0] && typed.at(-1) !== word.at(-1)) return false;
-  return damerauLevenshtein(typed, word).steps <= allowed;
+  if (allowed === 0 || Math.abs(typed.length - word.length) > allowed) return Infinity;
+  if (typed[0] !== word[0] && typed.at(-1) !== word.at(-1)) return Infinity;
+  const { steps } = damerauLevenshtein(typed, word);
+  return steps <= allowed ? steps : Infinity;
 }

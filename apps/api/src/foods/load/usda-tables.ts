@@ -1,0 +1,89 @@
+import { readFood, type FoodField, type RowOutcome } from './food-row';
+import type { Layout, Row } from './table';
+
+/** What one row of one table says about a food. */
+export type UsdaPart = Partial<Record<FoodField | 'atwaterKcal' | 'sample', string>>;
+
+/** A FoodData Central table, which holds parts of foods to be joined on their id. */
+export interface UsdaTable extends Layout {
+  part(row: Row): UsdaPart | undefined;
+}
+
+const NUTRIENTS: Record<string, keyof UsdaPart> = {
+  1003: 'protein',
+  1004: 'fat',
+  1005: 'carbs',
+  1008: 'kcal',
+  1062: 'kj',
+  2047: 'atwaterKcal',
+};
+/** The other types are laboratory samples of these. */
+const EATEN = /^(branded|sr_legacy|foundation|survey_fndds)_food$/;
+const WEIGHED = /^(g|gm|grm|ml|mlt)$/i;
+
+const id = ['fdc_id'];
+
+export const USDA_TABLES: UsdaTable[] = [
+  {
+    columns: { id, type: ['data_type'], name: ['description'] },
+    required: [['id'], ['type'], ['name']],
+    part: ({ cell }) => (EATEN.test(cell('type')) ? { name: cell('name') } : { sample: 'yes' }),
+  },
+  {
+    columns: { id, nutrient: ['nutrient_id'], amount: ['amount'] },
+    required: [['id'], ['nutrient'], ['amount']],
+    part({ cell }) {
+      const field = NUTRIENTS[Number(cell('nutrient'))];
+      return field && { [field]: cell('amount') };
+    },
+  },
+  {
+    columns: {
+      id,
+      barcode: ['gtin_upc'],
+      brand: ['brand_name'],
+      owner: ['brand_owner'],
+      size: ['serving_size'],
+      unit: ['serving_size_unit'],
+      label: ['household_serving_fulltext'],
+    },
+    required: [['id'], ['barcode']],
+    part: ({ cell }) => ({
+      barcode: cell('barcode'),
+      brand: cell('brand') || cell('owner'),
+      servingGrams: WEIGHED.test(cell('unit')) ? cell('size') : '',
+      servingLabel: cell('label'),
+    }),
+  },
+  {
+    columns: {
+      id,
+      order: ['seq_num'],
+      count: ['amount'],
+      description: ['portion_description'],
+      modifier: ['modifier'],
+      grams: ['gram_weight'],
+    },
+    required: [['id'], ['order'], ['grams']],
+    part({ cell }) {
+      if (Number(cell('order')) !== 1) return undefined;
+      const counted = cell('modifier') && `${Number(cell('count'))} ${cell('modifier')}`;
+      return { servingGrams: cell('grams'), servingLabel: cell('description') || counted };
+    },
+  },
+  // The list of nutrients is often given with the rest, but their ids never change.
+  { columns: { number: ['nutrient_nbr'] }, required: [['number']], part: () => undefined },
+];
+
+/** The food that the parts with one id describe; nothing for a laboratory sample. */
+export function joinUsdaParts(parts: UsdaPart[]): RowOutcome | undefined {
+  const food = parts.reduce((whole, part) => ({ ...whole, ...part }), {});
+  if (food.sample) return undefined;
+  food.kcal ||= food.atwaterKcal;
+  return readFood('usda', (field) => calm(food[field] ?? ''));
+}
+
+/** Branded rows are written in capitals. */
+function calm(text: string): string {
+  return text === text.toUpperCase() ? text.slice(0, 1) + text.slice(1).toLowerCase() : text;
+}
