@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function LogRoute() {
-  return <Screen title="Log" />;
-}
+export { LogScreen as default } from '@/features/log/log-screen';

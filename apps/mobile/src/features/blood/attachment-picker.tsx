@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { Platform, StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import type { Attachment } from './panel-store';
+import { pickAttachment, UnusableFile } from './pick-attachment';
+
+const SOURCES = [
+  { source: 'camera', label: 'Take a photo', icon: 'camera-outline' },
+  { source: 'photo', label: 'Choose a photo', icon: 'image-outline' },
+  { source: 'file', label: 'Choose a PDF', icon: 'document-outline' },
+] as const;
+
+// A browser's own photo chooser offers the camera.
+const offered = SOURCES.filter(({ source }) => source !== 'camera' || Platform.OS !== 'web');
+
+interface Props {
+  name?: string;
+  error?: string;
+  onChange: (attachment: Attachment | null) => void;
+}
+
+export function AttachmentPicker({ name, error, onChange }: Props) {
+  const picking = useMutation({
+    mutationFn: pickAttachment,
+    onSuccess: (attachment) => attachment && onChange(attachment),
+    gcTime: 0,
+  });
+  const unreadable = picking.error && 'This file could not be read. Try another.';
+  const problem =
+    picking.error instanceof UnusableFile ? picking.error.message : (unreadable ?? error);
+
+  return (
+    <Section
+      title="Report"
+      note="The file is kept on this device and in your account. Markers stay on this device."
+    >
+      {name === undefined ? (
+        <Row wrap>
+          {offered.map(({ source, ...button }) => (
+            <Button
+              key={source}
+              {...button}
+              variant="secondary"
+              onPress={() => picking.mutate(source)}
+              style={styles.source}
+            />
+          ))}
+        </Row>
+      ) : (
+        <ListCard>
+          <ListRow
+            icon="attach"
+            title={name}
+            trailing={
+              <IconButton icon="close" label="Remove the report" onPress={() => onChange(null)} />
+            }
+          />
+        </ListCard>
+      )}
+      {problem ? <Notice tone="error" message={problem} /> : null}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ source: { flexGrow: 1, maxWidth: '100%' } });

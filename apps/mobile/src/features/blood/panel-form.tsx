@@ -1,0 +1,100 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { Button } from '@/components/button';
+import { DateField, TextField } from '@/components/form/fields';
+import { useSchemaForm } from '@/components/form/use-schema-form';
+import { goBack } from '@/components/go-back';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { useStoredMutation } from '@/db/use-database';
+import { useAccountQueue } from '@/features/account/use-account-queue';
+import { FIRST_LOG_DATE } from '@/features/log/log-dates';
+import { SaveFooter } from '@/features/log/save-footer';
+import { useToday } from '@/features/scores/use-member';
+import { AttachmentPicker } from './attachment-picker';
+import { MarkerFields } from './marker-fields';
+import { BLANK_MARKER, isBlank, MOST_MARKERS, panelSchema, typedPanel } from './panel-schema';
+import { savePanel, type Attachment, type PanelEntry } from './panel-store';
+
+export function PanelForm({ panel }: { panel?: PanelEntry }) {
+  const [today, queue] = [useToday(), useAccountQueue('attachment')];
+  const [{ id, initial }] = useState(() => ({
+    id: panel?.id ?? randomUUID(),
+    initial: panel
+      ? typedPanel(panel)
+      : { date: today, lab: '', markers: [BLANK_MARKER], attachment: null },
+  }));
+  const picked = useRef<Attachment>(null);
+  const saving = useStoredMutation('blood', (db, entry: PanelEntry) => savePanel(db, queue, entry));
+
+  const { form, submit, ...submission } = useSchemaForm({
+    schema: panelSchema,
+    initial,
+    async onSubmit(values) {
+      await saving.mutateAsync({ ...values, id, attachment: picked.current ?? values.attachment });
+      goBack();
+    },
+  });
+
+  /** A marker left untouched is not an error: a panel may be only its report. */
+  function save() {
+    const { markers, attachment } = form.state.values;
+    const filled = markers.filter((marker) => !isBlank(marker));
+    if (filled.length > 0 || attachment) form.setFieldValue('markers', filled);
+    submit();
+  }
+
+  function attach(file: Attachment | null) {
+    picked.current = file;
+    form.setFieldValue(
+      'attachment',
+      file && { id: file.id, name: file.name, mimeType: file.mimeType },
+    );
+  }
+
+  return (
+    <Screen
+      back
+      title={panel ? 'Edit results' : 'Add results'}
+      width="form"
+      footer={<SaveFooter label="Save results" form={form} submit={save} {...submission} />}
+    >
+      <form.Field name="date">
+        {(field) => (
+          <DateField field={field} label="Date of the test" first={FIRST_LOG_DATE} last={today} />
+        )}
+      </form.Field>
+      <form.Field name="lab">
+        {(field) => <TextField field={field} label="Lab (optional)" maxLength={80} />}
+      </form.Field>
+      <form.Subscribe selector={({ values }) => values.markers.length}>
+        {(count) => (
+          <Section
+            title="Markers"
+            note="Copy the unit and the range from the report. Both are optional."
+          >
+            {Array.from({ length: count }, (_, index) => (
+              <MarkerFields key={index} form={form} index={index} />
+            ))}
+            <Button
+              label="Add a marker"
+              icon="add"
+              variant="secondary"
+              disabled={count >= MOST_MARKERS}
+              onPress={() => form.pushFieldValue('markers', BLANK_MARKER, { dontValidate: true })}
+            />
+          </Section>
+        )}
+      </form.Subscribe>
+      <form.Field name="attachment">
+        {({ state }) => (
+          <AttachmentPicker
+            name={state.value?.name}
+            error={state.meta.errors[0]?.message}
+            onChange={attach}
+          />
+        )}
+      </form.Field>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { formatDate, plural } from '@/components/format';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { QueryState } from '@/components/query-state';
+import { useStoredQuery } from '@/db/use-database';
+import { listPanels } from './panel-store';
+
+export function PanelList() {
+  const query = useStoredQuery(['blood', 'list'], async (db) => listPanels(db));
+  const add = <Button label="Add results" icon="add" onPress={() => router.push('/blood/edit')} />;
+  const empty = (
+    <EmptyState
+      icon="water-outline"
+      title="No blood results yet"
+      message="Keep each test’s markers here, with a photo or PDF of the report."
+    >
+      {add}
+    </EmptyState>
+  );
+  return (
+    <QueryState query={query} empty={empty}>
+      {(panels) => (
+        <>
+          {add}
+          <ListCard>
+            {panels.map(({ id, date, lab, markers }) => (
+              <ListRow
+                key={id}
+                icon="water-outline"
+                title={formatDate(date, 'd MMMM yyyy')}
+                subtitle={[lab, markers > 0 ? plural(markers, 'marker') : 'Report only']
+                  .filter(Boolean)
+                  .join(' · ')}
+                onPress={() => router.push(`/blood/${id}`)}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </QueryState>
+  );
+}

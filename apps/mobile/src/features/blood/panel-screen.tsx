@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Column } from '@/components/column';
+import { Figure } from '@/components/figure';
+import { formatDate } from '@/components/format';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { useStoredMutation } from '@/db/use-database';
+import { useAccountQueue } from '@/features/account/use-account-queue';
+import { backToLog } from '@/features/log/back-to-log';
+import { DeleteButton } from '@/features/log/delete-button';
+import { MissingEntry } from '@/features/log/missing-entry';
+import { AttachmentSection } from './attachment-section';
+import { describeRange, formatResult, outsideRange } from './marker-range';
+import { deletePanel, type Marker } from './panel-store';
+import { usePanel } from './use-panel';
+
+export function PanelScreen({ id }: { id: string }) {
+  const [query, queue] = [usePanel(id), useAccountQueue('attachment')];
+  const deleting = useStoredMutation('blood', (db) => deletePanel(db, queue, id).then(backToLog));
+  const { data: panel } = query;
+  const edit = (
+    <Button label="Edit" variant="text" onPress={() => router.push(`/blood/edit?id=${id}`)} />
+  );
+
+  return (
+    <Screen
+      back
+      title="Blood results"
+      subtitle={
+        panel
+          ? [formatDate(panel.date, 'd MMMM yyyy'), panel.lab].filter(Boolean).join(' · ')
+          : undefined
+      }
+      action={panel && edit}
+    >
+      <QueryState query={query} empty={<MissingEntry />}>
+        {({ markers, attachment, attachmentKey }) => (
+          <>
+            {markers.length > 0 && <Markers markers={markers} />}
+            {attachment && <AttachmentSection {...attachment} uploaded={attachmentKey !== null} />}
+            <DeleteButton
+              label="Delete results"
+              question="Delete these results?"
+              message="The markers and any report will be deleted, here and from your account."
+              onDelete={deleting.mutateAsync}
+            />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Markers({ markers }: { markers: Marker[] }) {
+  return (
+    <Section
+      title="Markers"
+      note="Ranges are the ones you entered. Ask a doctor what your results mean."
+    >
+      <ListCard>
+        {markers.map((marker, index) => (
+          <ListRow
+            key={index}
+            title={marker.name}
+            subtitle={describeRange(marker)}
+            trailing={<Result marker={marker} />}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function Result({ marker }: { marker: Marker }) {
+  const outside = outsideRange(marker);
+  return (
+    <Column gap="xs" style={styles.result}>
+      <Figure variant="value" value={formatResult(marker.value)} unit={marker.unit} />
+      {outside && <Badge label={outside} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ result: { alignItems: 'flex-end', maxWidth: '50%' } });

@@ -1,0 +1,68 @@
+import { INSIGHT_GROUP_DAYS, type FactorInsight } from '@recovery/core';
+import { EmptyState } from '@/components/empty-state';
+import { plural } from '@/components/format';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { useHealthStatus } from '@/features/health/use-health';
+import { InsightCard } from './insight-card';
+import { INSIGHT_DAYS, useInsights } from './use-insights';
+
+const NOT_ENOUGH = `Log factors on ${INSIGHT_GROUP_DAYS}+ days with and without`;
+
+export function InsightsScreen() {
+  const { sample } = useHealthStatus();
+  return (
+    <Screen back title="Insights" subtitle="Your habits and the next day’s recovery">
+      {sample && (
+        <Notice message="Your journal is being compared with sample recovery scores, not your own." />
+      )}
+      <QueryState query={useInsights()}>
+        {(insights) => <Insights insights={insights} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Insights({ insights }: { insights: FactorInsight[] }) {
+  const waiting = insights.filter(({ comparison, withDays }) => !comparison && withDays > 0);
+  const hasComparisons = insights.some(({ comparison }) => comparison);
+  return (
+    <>
+      {!hasComparisons && (
+        <EmptyState
+          icon="git-compare-outline"
+          title={NOT_ENOUGH}
+          message="Fill in the journal each day. A day counts once the next morning has a recovery score."
+        />
+      )}
+      {insights.map(
+        ({ comparison, ...insight }) =>
+          comparison && <InsightCard key={insight.factor} {...insight} comparison={comparison} />,
+      )}
+      {waiting.length > 0 && (
+        <Section title="Needs more days" note={hasComparisons ? `${NOT_ENOUGH}.` : undefined}>
+          <ListCard>
+            {waiting.map(({ factor, withDays, withoutDays }) => (
+              <ListRow
+                key={factor}
+                title={factor}
+                subtitle={`${plural(withDays, 'day')} with, ${withoutDays} without`}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {hasComparisons && (
+        <Text variant="caption" color="textTertiary">
+          Averages over the last {INSIGHT_DAYS} days. Habits often go together, so a pattern does
+          not show why your recovery moved.
+        </Text>
+      )}
+    </>
+  );
+}

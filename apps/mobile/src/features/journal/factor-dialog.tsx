@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod/mini';
+import { Button } from '@/components/button';
+import { Dialog } from '@/components/dialog';
+import { TextField } from '@/components/form/fields';
+import { textInput } from '@/components/form/inputs';
+import { DiscardDialog } from '@/components/form/leave-guard';
+import { useSchemaForm } from '@/components/form/use-schema-form';
+import { SaveFailure } from '@/components/save-failure';
+import { SwitchRow } from '@/components/switch-row';
+import { useStoredMutation } from '@/db/use-database';
+import { DeleteButton } from '@/features/log/delete-button';
+import { space } from '@/theme';
+import { isNameTaken, type Factor } from './factors';
+import { deleteOwnFactor, saveOwnFactor } from './journal-store';
+
+interface Props {
+  /** Absent for a new one. */
+  factor?: Factor;
+  others: Factor[];
+  onClose: () => void;
+}
+
+const factorSchema = (others: Factor[]) =>
+  z.object({
+    name: textInput('Give the factor a name.').check(
+      z.refine((name) => !isNameTaken(name, others), 'The journal already has this factor.'),
+    ),
+    counted: z.boolean(),
+  });
+
+export function FactorDialog({ factor, others, onClose }: Props) {
+  const [discarding, setDiscarding] = useState(false);
+  const saving = useStoredMutation('journal', saveOwnFactor);
+  const deleting = useStoredMutation('journal', deleteOwnFactor);
+  const { form, submit, busy, failure } = useSchemaForm({
+    schema: factorSchema(others),
+    initial: { name: factor?.label ?? '', counted: Boolean(factor?.countLabel) },
+    onSubmit: (values) => saving.mutateAsync({ ...values, formerName: factor?.key }).then(onClose),
+  });
+
+  return (
+    <Dialog
+      title={factor ? 'Edit factor' : 'Add a factor'}
+      onClose={() => (form.state.isDefaultValue ? onClose() : setDiscarding(true))}
+    >
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            autoFocus
+            field={field}
+            label="Name"
+            placeholder="Sauna"
+            maxLength={40}
+            onSubmitEditing={submit}
+          />
+        )}
+      </form.Field>
+      <form.Field name="counted">
+        {(field) => (
+          <View style={styles.bleed}>
+            <SwitchRow
+              title="Keep a count"
+              value={field.state.value}
+              onChange={field.handleChange}
+            />
+          </View>
+        )}
+      </form.Field>
+      <SaveFailure error={failure} />
+      <Button label="Save factor" busy={busy} onPress={submit} />
+      {factor && (
+        <DeleteButton
+          label="Delete factor"
+          question={`Delete “${factor.label}”?`}
+          message="Its entries on every day will be deleted too."
+          onDelete={() => deleting.mutateAsync(factor.key).then(onClose)}
+        />
+      )}
+      {discarding && <DiscardDialog onKeep={() => setDiscarding(false)} onDiscard={onClose} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ bleed: { marginHorizontal: -space.lg } });

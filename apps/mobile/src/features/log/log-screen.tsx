@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { DayStepper } from '@/components/day-stepper';
+import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { PanelList } from '@/features/blood/panel-list';
+import { JournalDay } from '@/features/journal/journal-day';
+import { MealsDay } from '@/features/meals/meals-day';
+import { useToday } from '@/features/scores/use-member';
+import { FIRST_LOG_DATE, logDate } from './log-dates';
+
+const PAGES = [
+  { value: 'meals', label: 'Meals' },
+  { value: 'journal', label: 'Journal' },
+  { value: 'blood', label: 'Blood results' },
+] as const;
+
+export function LogScreen() {
+  const today = useToday();
+  const [page, setPage] = useState<(typeof PAGES)[number]['value']>('meals');
+  // Unset while on today, so that the screen follows the clock past midnight.
+  const [earlier, setEarlier] = useState<string>();
+  const date = logDate(earlier, today);
+
+  return (
+    <Screen
+      title="Log"
+      action={<Button label="Insights" variant="text" onPress={() => router.push('/insights')} />}
+    >
+      <SegmentedControl label="What to log" options={PAGES} value={page} onChange={setPage} />
+      {page !== 'blood' && (
+        <DayStepper
+          date={date}
+          today={today}
+          first={FIRST_LOG_DATE}
+          last={today}
+          onChange={(next) => setEarlier(next === today ? undefined : next)}
+        />
+      )}
+      {page === 'meals' && <MealsDay date={date} />}
+      {page === 'journal' && <JournalDay date={date} />}
+      {page === 'blood' && <PanelList />}
+    </Screen>
+  );
+}

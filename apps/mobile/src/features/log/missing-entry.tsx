@@ -1,0 +1,11 @@
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { backToLog } from './back-to-log';
+
+export function MissingEntry() {
+  return (
+    <EmptyState icon="trash-outline" title="No longer here" message="This entry has been deleted.">
+      <Button label="Go to the log" variant="secondary" onPress={backToLog} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,110 @@
+import { dayOfDate } from '@recovery/core';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { ClockField, DateField, TextField } from '@/components/form/fields';
+import { numberText } from '@/components/form/inputs';
+import { useSchemaForm } from '@/components/form/use-schema-form';
+import { formatClockMinute } from '@/components/format';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useStoredMutation } from '@/db/use-database';
+import { backToLog } from '@/features/log/back-to-log';
+import { DeleteButton } from '@/features/log/delete-button';
+import { FIRST_LOG_DATE } from '@/features/log/log-dates';
+import { SaveFooter } from '@/features/log/save-footer';
+import { useCalendar, useToday } from '@/features/scores/use-member';
+import type { MealDraft } from './meal-draft';
+import { mealSchema, type TypedMeal } from './meal-schema';
+import { deleteMeal, saveMeal, type Meal, type Product } from './meal-store';
+import { NutritionFields } from './nutrition-fields';
+
+interface Props {
+  title: string;
+  draft: MealDraft;
+  /** With an id, the meal is already stored. */
+  when: Pick<Meal, 'date' | 'time'> & { id?: string };
+}
+
+const asTyped = (product: Product, date: string, minute: number): TypedMeal => ({
+  name: product.name,
+  grams: numberText(product.grams),
+  kcal: numberText(product.kcal),
+  protein: numberText(product.protein),
+  carbs: numberText(product.carbs),
+  fat: numberText(product.fat),
+  date,
+  clock: formatClockMinute(minute),
+});
+
+export function MealForm({ title, when, ...props }: Props) {
+  const [today, calendar] = [useToday(), useCalendar()];
+  // Fixed on opening, so that neither the clock nor a late lookup changes the fields.
+  const [{ id, draft, initial }] = useState(() => ({
+    id: when.id ?? randomUUID(),
+    draft: props.draft,
+    initial: asTyped(props.draft.product, when.date, calendar.clockMinute(when.time)),
+  }));
+  const { method, barcode, remember, food } = draft;
+  const saving = useStoredMutation('meals', (db, meal: Meal) => saveMeal(db, meal, { remember }));
+  const deleting = useStoredMutation('meals', deleteMeal);
+
+  const { form, ...submission } = useSchemaForm({
+    schema: mealSchema,
+    initial,
+    async onSubmit({ name, clock, ...values }) {
+      const time = calendar.instantAt(dayOfDate(values.date), clock);
+      const named = name ?? (barcode ? `Barcode ${barcode}` : 'Meal');
+      await saving.mutateAsync({ ...values, id, time, name: named, method, barcode, lookup: null });
+      backToLog();
+    },
+  });
+
+  async function remove() {
+    await deleting.mutateAsync(id);
+    form.reset();
+    backToLog();
+  }
+
+  return (
+    <Screen
+      back
+      title={title}
+      width="form"
+      footer={<SaveFooter label="Save meal" form={form} {...submission} />}
+    >
+      {barcode && draft.product.kcal === null && (
+        <Notice
+          title={`No figures for barcode ${barcode}`}
+          message="Fill it in once from the label and it will be remembered."
+        />
+      )}
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            field={field}
+            label="Name"
+            maxLength={200}
+            onSubmitEditing={submission.submit}
+          />
+        )}
+      </form.Field>
+      <NutritionFields form={form} draft={draft} onDone={submission.submit} />
+      <Text variant="caption" color="textTertiary">
+        {food ? `Figures from ${food.attribution}.` : 'Only the energy is required.'}
+      </Text>
+      <form.Field name="clock">{(field) => <ClockField field={field} label="Time" />}</form.Field>
+      <form.Field name="date">
+        {(field) => <DateField field={field} label="Day" first={FIRST_LOG_DATE} last={today} />}
+      </form.Field>
+      {when.id && (
+        <DeleteButton
+          label="Delete meal"
+          question="Delete this meal?"
+          message="It will be taken off the day’s totals."
+          onDelete={remove}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { useDatabase } from '@/db/use-database';
+import { MissingEntry } from '@/features/log/missing-entry';
+import { useChosenFood } from './chosen-food';
+import { ESTIMATE } from './meal-draft';
+import { MealForm } from './meal-form';
+import { mealWithId, rememberedProduct } from './meal-store';
+import { useMealMoment } from './use-meal-moment';
+
+export function EstimateScreen({ date }: { date?: string }) {
+  return <MealForm title="Quick estimate" draft={ESTIMATE} when={useMealMoment(date)} />;
+}
+
+export function ChosenFoodScreen({ date }: { date?: string }) {
+  const { draft = ESTIMATE } = useChosenFood();
+  return <MealForm title="Add meal" draft={draft} when={useMealMoment(date)} />;
+}
+
+export function EditMealScreen({ id }: { id: string }) {
+  const db = useDatabase();
+  // Read afresh at each opening and then left alone, since the form holds the values.
+  const stored = useQuery({
+    queryKey: ['meal-being-edited', id],
+    gcTime: 0,
+    staleTime: Infinity,
+    async queryFn() {
+      const meal = await mealWithId(db, id);
+      const own = meal?.barcode && (meal.lookup ?? (await rememberedProduct(db, meal.barcode)));
+      return meal && { meal, remember: Boolean(own) };
+    },
+  });
+  if (stored.data) {
+    const { meal, remember } = stored.data;
+    const draft = { method: meal.method, barcode: meal.barcode, product: meal, remember };
+    return <MealForm title="Edit meal" draft={draft} when={meal} />;
+  }
+  return (
+    <Screen back title="Edit meal" width="form">
+      <QueryState query={stored} empty={<MissingEntry />}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

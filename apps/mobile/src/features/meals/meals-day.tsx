@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { formatClockMinute, formatNumber, noValue, plural } from '@/components/format';
+import { Hero } from '@/components/hero';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { QueryState } from '@/components/query-state';
+import { Section } from '@/components/section';
+import { StatRow } from '@/components/stat-row';
+import { useStoredQuery } from '@/db/use-database';
+import { useCalendar } from '@/features/scores/use-member';
+import { mealsOn, type Meal } from './meal-store';
+import { MACROS, totalOf } from './nutrition';
+
+const WAYS = [
+  { path: 'search', icon: 'search-outline', title: 'Search foods' },
+  { path: 'scan', icon: 'barcode-outline', title: 'Scan a barcode' },
+  { path: 'estimate', icon: 'create-outline', title: 'Quick estimate' },
+] as const;
+
+const LOOKUP_NOTES = { pending: 'Queued', unknown: 'Not found: tap to fill it in' };
+const CREDIT = 'Looked-up foods include data from the USDA and Open Food Facts (ODbL).';
+
+export function MealsDay({ date }: { date: string }) {
+  const query = useStoredQuery(['meals', date], (db) => mealsOn(db, date));
+  return (
+    <QueryState query={query}>
+      {(meals) => (
+        <>
+          <Totals meals={meals} />
+          {meals.some(({ lookup }) => lookup === 'pending') && (
+            <Notice
+              tone="offline"
+              title="Barcode queued"
+              message="It will be looked up as soon as the server can be reached."
+            />
+          )}
+          <ListCard>
+            {WAYS.map(({ path, icon, title }) => (
+              <ListRow
+                key={path}
+                icon={icon}
+                color="accent"
+                title={title}
+                onPress={() => router.push(`/meal/${path}?date=${date}`)}
+              />
+            ))}
+          </ListCard>
+          {meals.length > 0 && <MealList meals={meals} />}
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+function Totals({ meals }: { meals: Meal[] }) {
+  const energy = totalOf(meals, 'kcal');
+  const counted = meals.length - energy.missing;
+  const macros = MACROS.map(({ key, label }) => {
+    const { total, missing } = totalOf(meals, key);
+    if (total === null) return { label, value: noValue };
+    const note = missing > 0 ? `From ${meals.length - missing} of ${meals.length}` : undefined;
+    return { label, value: formatNumber(total), unit: 'g', note, testID: `total-${key}` };
+  });
+  return (
+    <>
+      <Hero
+        label="Eaten"
+        value={formatNumber(energy.total ?? 0)}
+        unit="kcal"
+        muted={counted === 0}
+        comparison={
+          meals.length > 0 ? `From ${plural(counted, 'meal')}` : 'Nothing yet. Add a meal below.'
+        }
+        testID="total-kcal"
+      />
+      <StatRow stats={macros} />
+    </>
+  );
+}
+
+function MealList({ meals }: { meals: Meal[] }) {
+  const calendar = useCalendar();
+  const details = ({ time, grams, lookup }: Meal) => [
+    formatClockMinute(calendar.clockMinute(time)),
+    grams && `${formatNumber(grams, 1)} g`,
+    lookup && LOOKUP_NOTES[lookup],
+  ];
+  return (
+    <Section
+      title="Meals"
+      note={meals.some(({ method }) => method !== 'estimate') ? CREDIT : undefined}
+    >
+      <ListCard>
+        {meals.map((meal) => (
+          <ListRow
+            key={meal.id}
+            title={meal.name || `Barcode ${meal.barcode}`}
+            subtitle={details(meal).filter(Boolean).join(' · ')}
+            value={meal.kcal === null ? undefined : `${formatNumber(meal.kcal)} kcal`}
+            onPress={() => router.push(`/meal/${meal.id}`)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

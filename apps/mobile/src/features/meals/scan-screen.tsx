@@ -1,0 +1,97 @@
+import { barcodeKeys } from '@recovery/contract/rules';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import * as z from 'zod/mini';
+import { Button } from '@/components/button';
+import { NumberField } from '@/components/form/fields';
+import { useSchemaForm } from '@/components/form/use-schema-form';
+import { SaveFailure } from '@/components/save-failure';
+import { Screen } from '@/components/screen';
+import { useStoredMutation } from '@/db/use-database';
+import { useAccountQueue } from '@/features/account/use-account-queue';
+import { backToLog } from '@/features/log/back-to-log';
+import { useApi } from '@/platform/api';
+import { BarcodeCamera } from './barcode-camera';
+import { useChosenFood } from './chosen-food';
+import { lookUpBarcode } from './meal-draft';
+import { NO_PRODUCT, saveMeal, type Meal } from './meal-store';
+import { useMealMoment } from './use-meal-moment';
+
+const isBarcode = (code: string) => barcodeKeys(code).length > 0;
+
+const schema = z.object({
+  code: z.string().check(
+    z.overwrite((code) => code.replace(/[\s-]/g, '')),
+    z.refine(isBarcode, 'This is not a barcode. Check the 8, 12 or 13 digits under the bars.'),
+  ),
+});
+
+/** A slow server must not keep the member standing in a shop. */
+const PATIENCE_MS = 6000;
+
+export function ScanScreen({ date }: { date?: string }) {
+  const [api, queue, moment] = [useApi(), useAccountQueue('barcode'), useMealMoment(date)];
+  const open = useRef(true);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
+
+  const scanning = useStoredMutation('meals', async (db, barcode: string) => {
+    const patience = AbortSignal.timeout(PATIENCE_MS);
+    const draft = await lookUpBarcode(db, api, barcode, patience).catch(() => null);
+    if (!open.current) return;
+    if (draft) {
+      useChosenFood.setState({ draft });
+      return router.replace(`/meal/new?date=${moment.date}`);
+    }
+    const id = randomUUID();
+    const meal: Meal = {
+      ...NO_PRODUCT,
+      ...moment,
+      id,
+      method: 'barcode',
+      barcode,
+      lookup: 'pending',
+    };
+    await saveMeal(db, meal);
+    // The row is safe, and the queue finds it at its next pass if this write fails.
+    await queue.add(id).catch(() => undefined);
+    backToLog();
+  });
+
+  const { form, submit, busy, failure } = useSchemaForm({
+    schema,
+    initial: { code: '' },
+    onSubmit: ({ code }) => scanning.mutateAsync(code),
+  });
+
+  // The camera reports a code many times a second, and one scan is one meal.
+  const scanned = useRef(false);
+  function onScan(code: string) {
+    if (scanned.current || !isBarcode(code)) return;
+    scanned.current = true;
+    form.setFieldValue('code', code);
+    submit();
+  }
+
+  return (
+    <Screen back title="Scan a barcode" width="form">
+      <BarcodeCamera onScan={onScan} />
+      <form.Field name="code">
+        {(field) => (
+          <NumberField
+            whole
+            field={field}
+            label="Or type the barcode"
+            maxLength={24}
+            onSubmitEditing={submit}
+          />
+        )}
+      </form.Field>
+      <SaveFailure error={failure} />
+      <Button label="Look up" variant="secondary" busy={busy} onPress={submit} />
+    </Screen>
+  );
+}
