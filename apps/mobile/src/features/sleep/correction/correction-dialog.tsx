@@ -9,6 +9,7 @@ import { ClockField } from '@/components/form/fields';
 import { DiscardDialog } from '@/components/form/leave-guard';
 import { useSchemaForm } from '@/components/form/use-schema-form';
 import { Row } from '@/components/row';
+import { SaveFailure } from '@/components/save-failure';
 import { Text } from '@/components/text';
 import { useCorrectNight } from '@/features/scores/use-corrections';
 import { useNow } from '@/platform/clock';
@@ -16,7 +17,6 @@ import type { ScoredView } from '../use-sleep-view';
 import { clockAt } from '../words';
 import { correctionSchema } from './correction-schema';
 import { OfferChoice } from './offer-choice';
-import { SaveFailure } from './save-failure';
 
 const clocks = [
   { name: 'bedtime', label: 'Bedtime' },
@@ -94,7 +94,7 @@ export function CorrectionDialog({ view, night, onClose }: Props) {
         </Row>
         <Text variant="caption">Time that you add counts as sleep without stages.</Text>
       </Column>
-      {correct.isError && <SaveFailure />}
+      <SaveFailure error={correct.error} />
       <Button label="Save" busy={saving === 'adjust'} onPress={submit} />
       <Divider />
       <Column gap="sm">

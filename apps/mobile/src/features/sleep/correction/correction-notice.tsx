@@ -1,10 +1,10 @@
 import type { NightCorrection } from '@recovery/core';
 import { formatDuration, formatList } from '@/components/format';
 import { Notice } from '@/components/notice';
+import { SaveFailure } from '@/components/save-failure';
 import { useCorrectNight } from '@/features/scores/use-corrections';
 import type { ScoredView } from '../use-sleep-view';
 import { windowOf } from '../words';
-import { SaveFailure } from './save-failure';
 
 function titleOf(correction: NightCorrection): string {
   if (correction.kind === 'ignore') return 'You ignored this night';
@@ -39,7 +39,7 @@ export function CorrectionNotice({ view: { date, score, calendar } }: { view: Sc
         }}
         testID="correction"
       />
-      {undo.isError && <SaveFailure />}
+      <SaveFailure error={undo.error} />
     </>
   );
 }

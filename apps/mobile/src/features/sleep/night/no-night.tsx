@@ -1,9 +1,9 @@
 import { Button } from '@/components/button';
 import { Column } from '@/components/column';
 import { Row } from '@/components/row';
+import { SaveFailure } from '@/components/save-failure';
 import { Text } from '@/components/text';
 import { useCorrectNight } from '@/features/scores/use-corrections';
-import { SaveFailure } from '../correction/save-failure';
 import type { SleepView } from '../use-sleep-view';
 
 /** Stands in for the night on a day without one. */
@@ -31,7 +31,7 @@ export function NoNight({ view: { date, score } }: { view: SleepView }) {
           </Row>
         </>
       )}
-      {correct.isError && <SaveFailure />}
+      <SaveFailure error={correct.error} />
     </Column>
   );
 }

@@ -1,0 +1,181 @@
+import { DAY } from '@recovery/core';
+import { expectAccessible, screenshots } from './support/looks';
+import { members } from './support/members';
+import {
+  expectDebtAddsUp,
+  expectStagesAddUp,
+  lastScore,
+  minutesIn,
+  minutesOf,
+} from './support/sleep';
+import { expect, test } from './support/test';
+
+async function open(app, name) {
+  const member = members[name]();
+  const score = lastScore(member);
+  await app.start({ ...member, path: '/sleep' });
+  await expectDebtAddsUp(app.page, score);
+  if (score.sleep) {
+    expect(await minutesOf(app.page.getByTestId('time-asleep'))).toBe(score.sleep.asleep);
+  }
+  if (score.sleep?.staged) await expectStagesAddUp(app.page);
+  await screenshots(app.page, `sleep-${name}`, { height: 2700 });
+  return { member, score };
+}
+
+const minuteOfClock = (clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+
+test('an ordinary night is set against usual, and its figures add up', async ({ app, page }) => {
+  const { score } = await open(app, 'ordinary');
+  await expect(page.getByText('1h 7m more than your usual 7h 25m')).toBeVisible();
+  await expect(page.getByTestId('efficiency')).toHaveText(
+    `${Math.round(score.sleep.efficiency * 100)}%`,
+  );
+  await expect(page.getByTestId('source')).toContainText('Apple Watch');
+  await expect(page.getByTestId('consistency-score')).toHaveText(
+    `${score.bedtimeConsistency} of 100`,
+  );
+  expect(await minutesOf(page.getByTestId('debt-after-naps'))).toBe(score.sleepDebtMin - 25);
+  await expect(page.getByTestId('slipping-usual')).toBeHidden();
+
+  const bedtime = await page.getByTestId('next-bedtime').innerText();
+  const [, bed, asleep, wake, awake] =
+    /(\d\d:\d\d)\s+For your usual (.+) asleep by (\S+), with (.+) awake/.exec(bedtime);
+  expect(minutesIn(asleep)).toBe(score.usualSleepMin);
+  expect((minuteOfClock(bed) + minutesIn(asleep) + minutesIn(awake)) % 1440).toBe(
+    minuteOfClock(wake),
+  );
+
+  for (const chart of [/^The night from/, /^Deep /, /^Debt ahead/, /^Bedtime to wake/]) {
+    await expect(page.getByRole('img', { name: chart })).toBeVisible();
+  }
+  await expect(page.locator('canvas')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: "How it's scored" }).click();
+  await expect(page.getByText('23m + 30m + 1h 17m + 21m = 2h 31m')).toBeVisible();
+});
+
+test('the night can be read by keyboard and pointer', async ({ app, page }) => {
+  await open(app, 'ordinary');
+  const slider = page.getByRole('slider', { name: 'Time in the night' });
+  const readout = page.getByTestId('night-readout');
+  await slider.press('Home');
+  await expect(readout).toContainText(`${await page.getByTestId('bedtime').innerText()} · Awake`);
+  await slider.press('PageUp');
+  await expect(slider).toHaveAttribute('aria-valuetext', /^\d\d:\d\d · Deep · \d+ bpm/);
+  await slider.hover();
+  await expect(readout).toContainText(/02:\d\d · \w+ · \d+ bpm/);
+  await page.mouse.move(0, 0);
+  await expect(readout).toContainText('in bed');
+});
+
+test('an earlier night is one step away, with its naps apart', async ({ app, page }) => {
+  await open(app, 'ordinary');
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(page.getByTestId('time-asleep')).toHaveText('7h 4m');
+  await expect(page.getByTestId('outlook')).toBeHidden();
+  await page.getByRole('button', { name: /^Monday 14 December: 6h 8m asleep/ }).click();
+  await expect(page.getByTestId('time-asleep')).toHaveText('6h 8m');
+  await expect(page.getByTestId('time-asleep')).toBeInViewport();
+  await expect(page.getByTestId('naps')).toContainText(/14:00 to 14:25.*25m/);
+  await expectStagesAddUp(page);
+});
+
+test('the days ahead are what scoring gives once they are slept', async ({ app, page }) => {
+  const { member, score } = await open(app, 'ordinary');
+  const summary = await page.getByRole('img', { name: /^Debt ahead/ }).getAttribute('aria-label');
+  const shown = summary.split(', ').map((day) => minutesIn(day.replace(/.*December /, '')));
+
+  const iso = (instant) => new Date(instant).toISOString();
+  const sleep = [...member.health.sleep];
+  const later = shown.map((_, index) => {
+    const wake = score.sleep.wake + (index + 1) * DAY;
+    const start = iso(wake - score.usualSleepMin * 60_000);
+    sleep.push({ stage: 'asleep', start, end: iso(wake), source: 'Apple Watch' });
+    return lastScore({ health: { ...member.health, sleep }, now: iso(wake) }).sleepDebtMin;
+  });
+  expect(shown).toHaveLength(7);
+  expect(shown).toEqual(later);
+});
+
+test('after midnight it stays on the last night and says what still fits', async ({
+  app,
+  page,
+}) => {
+  await app.start({ ...members.ordinary(), now: '2026-12-17T01:00:00Z', path: '/sleep' });
+  await expect(page.getByTestId('time-asleep')).toHaveText('8h 32m');
+  await expect(page.getByTestId('next-bedtime')).toContainText(/now gives about 5h/);
+});
+
+test('a phone alone gives an estimated night without stages', async ({ app, page }) => {
+  await open(app, 'phoneOnly');
+  await expect(page.getByText('Estimated from time in bed')).toBeVisible();
+  await expect(page.getByTestId('stages')).toContainText('Needs a watch');
+  await expect(page.getByTestId('efficiency')).toHaveText('–');
+  await expect(page.getByTestId('consistency-score')).toBeVisible();
+  await expect(page.getByTestId('next-bedtime')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('of two devices one counts, and the other is named', async ({ app, page }) => {
+  await open(app, 'twoDevices');
+  await expect(page.getByTestId('source')).toContainText(/Apple Watch.*Also recorded by Ring/);
+});
+
+test('a night shift has its night and its bedtime in the daytime', async ({ app, page }) => {
+  await open(app, 'nightShift');
+  await expect(page.getByTestId('bedtime')).toHaveText(/^0[78]:/);
+  await expect(page.getByTestId('wake')).toHaveText(/^1[56]:/);
+  await expect(page.getByTestId('next-bedtime')).toContainText(/Next bedtime.*0[78]:\d\d/);
+});
+
+test('after a flight, consistency is also given without that night', async ({ app, page }) => {
+  const { member } = await open(app, 'travel');
+  const without = lastScore(member, { '2026-12-31': { kind: 'ignore' } }).bedtimeConsistency;
+  await expect(page.getByTestId('odd-night')).toContainText(`${without} without Thursday`);
+  await page.getByRole('button', { name: /^Monday 28 December/ }).click();
+  // New York's clock, although the device is in London.
+  await expect(page.getByTestId('wake')).toHaveText(/^0[67]:/);
+});
+
+test('a clock change in the night is named', async ({ app, page }) => {
+  await open(app, 'clocksBack');
+  await expect(page.getByText('The clock went back 1h in this night.')).toBeVisible();
+});
+
+test('missing nights are listed and add nothing', async ({ app, page }) => {
+  await open(app, 'missingNights');
+  await expect(page.getByText('No night recorded')).toBeVisible();
+  await expect(page.getByTestId('debt-night').filter({ hasText: 'Missing' })).toHaveCount(3);
+  await expectAccessible(page);
+});
+
+test('a slipping usual is named, with the debt against the earlier figure', async ({
+  app,
+  page,
+}) => {
+  const { member, score } = await open(app, 'slipping');
+  const earlier = lastScore({ ...member, now: '2026-11-16T19:30:00Z' }).usualSleepMin;
+  const debt = score.debtNights.reduce((sum, { asleep }) => sum + Math.max(0, earlier - asleep), 0);
+  const notice = await page.getByTestId('slipping-usual').innerText();
+  const figures = /Against (.+), your debt is (.+)\./.exec(notice).slice(1);
+  expect(figures.map(minutesIn)).toEqual([earlier, debt]);
+});
+
+test('the first night claims no usual', async ({ app, page }) => {
+  await open(app, 'firstDay');
+  await expect(page.getByText('Your usual starts with this night')).toBeVisible();
+  await expect(page.getByText('Calibrating 1/14 nights')).toBeVisible();
+  await expect(page.getByTestId('consistency')).toContainText('Needs three nights');
+  await expect(page.getByTestId('next-bedtime')).toBeHidden();
+});
+
+test('with no data it says how to get some', async ({ app, page }) => {
+  await app.start({ path: '/sleep?date=nonsense' });
+  await expect(page.getByText('No health data yet')).toBeVisible();
+  await screenshots(page, 'sleep-noData');
+  await page.getByRole('button', { name: 'Try sample data' }).click();
+  await expect(page.getByTestId('time-asleep')).toBeVisible();
+  await expect(page.getByText('Sample data', { exact: true })).toBeVisible();
+});
