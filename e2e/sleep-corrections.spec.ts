@@ -1,7 +1,13 @@
 import { importHealth } from './support/import-health';
 import { expectAccessible, screenshots } from './support/looks';
 import { members } from './support/members';
-import { expectDebtAddsUp, expectStagesAddUp, lastScore, minutesOf } from './support/sleep';
+import {
+  duration,
+  expectDebtAddsUp,
+  expectStagesAddUp,
+  lastScore,
+  minutesOf,
+} from './support/sleep';
 import { expect, test } from './support/test';
 
 const date = '2026-12-16';
@@ -23,16 +29,19 @@ test('another device can be picked, survives a re-import and is undone', async (
   await screenshots(page, 'sleep-correct');
   await press(page, 'Save');
 
+  const recorded = duration(lastScore(member).sleep.asleep);
   const ring = lastScore(member, { [date]: { kind: 'adjust', source: 'Ring' } });
   await expect(page.getByTestId('correction')).toContainText('You changed the device');
   expect(await minutesOf(page.getByTestId('time-asleep'))).toBe(ring.sleep.asleep);
-  await expect(page.getByTestId('score-changes')).toContainText('8h 32m →');
+  await expect(page.getByTestId('score-changes')).toContainText(
+    `${recorded} → ${duration(ring.sleep.asleep)}`,
+  );
 
   await importHealth(page, member.health);
   await page.goto('/sleep');
   await expectDebtAddsUp(page, ring);
   await press(page, 'Undo');
-  await expect(page.getByTestId('time-asleep')).toHaveText('8h 32m');
+  await expect(page.getByTestId('time-asleep')).toHaveText(recorded);
   await expect(page.getByTestId('correction')).toBeHidden();
 });
 

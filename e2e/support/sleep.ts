@@ -6,6 +6,12 @@ import type { members } from './members';
 
 type Member = ReturnType<typeof members.ordinary>;
 
+/** "7h 21m", as the app writes a span of minutes. */
+export function duration(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours && `${hours}h`, (rest || !hours) && `${rest}m`].filter(Boolean).join(' ');
+}
+
 /** The member's last day, scored outside the app. */
 export function lastScore(
   { health, now }: Member,
@@ -16,6 +22,28 @@ export function lastScore(
   const offsets = offsetTable(zones, zones[0]!.from, instant);
   const member = { birthYear, offsets, corrections };
   return scoreDays({ packs: packRecords(records), member, now: instant }).scores.at(-1)!;
+}
+
+/** No text is cut or leaves the screen on a small phone at 200% zoom. */
+export async function expectFitsLargeText(page: Page, name: string) {
+  const before = page.viewportSize()!;
+  await page.setViewportSize({ width: 180, height: 5400 });
+  const outside = () =>
+    page
+      .locator('[role=main] [dir=auto]')
+      .evaluateAll((texts) =>
+        texts
+          .filter(
+            (text) =>
+              text.getBoundingClientRect().right > innerWidth ||
+              text.scrollWidth > text.clientWidth + 1,
+          )
+          .map((text) => text.textContent),
+      );
+  await expect.poll(outside).toEqual([]);
+  const folder = process.env.SCREENSHOTS;
+  if (folder) await page.screenshot({ path: `${folder}/${name}-large.png` });
+  await page.setViewportSize(before);
 }
 
 /** "7h 21m" or "−14m" in minutes; null for any other text. */

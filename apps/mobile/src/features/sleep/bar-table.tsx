@@ -2,97 +2,110 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { radius, space, useColors, wash, type ColorRole } from '@/theme';
+import { radius, space } from '@/theme';
+import { useCramped } from './use-cramped';
+import { UsualBar, type UsualBarProps } from './usual-bar';
 
-// The rows of a table of durations, each over a bar that shows it against the usual.
-
-export function TableHead({ titles }: { titles: readonly string[] }) {
-  return (
-    <Row aria-hidden gap="xs" align="flex-end">
-      {titles.map((title, index) => (
-        <Text key={title} variant="label" style={index === 0 ? styles.name : styles.cell}>
-          {title}
-        </Text>
-      ))}
-    </Row>
-  );
+interface Cell {
+  text: string;
+  quiet?: boolean;
 }
 
-interface Bar {
-  value: number;
-  usual: number | null;
-  /** The value at the bar's full width. */
-  scale: number;
-  color: ColorRole;
-}
-
-function UsualBar({ value, usual, scale, color }: Bar) {
-  const colors = useColors();
-  const reach = (minutes: number) => `${(100 * minutes) / Math.max(1, scale)}%` as const;
-  const fill = (minutes: number, backgroundColor: string) => (
-    <View style={[styles.fill, { width: reach(minutes), backgroundColor }]} />
-  );
-  return (
-    <View style={[styles.track, { backgroundColor: colors.control }]}>
-      {usual !== null && fill(usual, wash(colors[color], 0.28))}
-      {fill(value, colors[color])}
-      {usual !== null && (
-        <View
-          style={[
-            styles.mark,
-            { left: reach(usual), backgroundColor: colors.text, borderColor: colors.card },
-          ]}
-        />
-      )}
-    </View>
-  );
-}
-
-interface RowProps {
+export interface TableRow {
   name: string;
   /** Follows the name, quietly. */
   aside?: string;
-  cells: readonly { text: string; quiet?: boolean }[];
-  bar?: Bar;
+  cells: readonly Cell[];
+  bar?: UsualBarProps;
   note?: string;
   /** The row in words, for screen readers. */
   summary: string;
   onPress?: () => void;
-  testID?: string;
+  testID: string;
 }
 
-export function TableRow({ name, aside, cells, bar, note, summary, onPress, testID }: RowProps) {
-  const content = (
-    <>
+function CellText({ text, quiet, fill }: Cell & { fill?: boolean }) {
+  return (
+    <Text
+      variant={quiet ? 'body' : 'value'}
+      color={quiet ? 'textSecondary' : 'text'}
+      style={[styles.figures, fill && styles.cell]}
+      testID="cell"
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** With `stackUnder`, each cell has a line of its own, named by its column's title. */
+function Figures({ row, stackUnder }: { row: TableRow; stackUnder?: readonly string[] }) {
+  const name = (
+    <Text variant="strong" style={!stackUnder && styles.name}>
+      {row.name}
+      {row.aside ? <Text variant="caption">{` ${row.aside}`}</Text> : null}
+    </Text>
+  );
+  if (!stackUnder) {
+    return (
       <Row gap="xs" align="baseline">
-        <Text variant="strong" style={styles.name}>
-          {name}
-          {aside ? <Text variant="caption">{` ${aside}`}</Text> : null}
-        </Text>
-        {cells.map(({ text, quiet }, index) => (
-          <Text
-            key={index}
-            variant={quiet ? 'body' : 'value'}
-            color={quiet ? 'textSecondary' : 'text'}
-            style={styles.cell}
-            testID="cell"
-          >
-            {text}
-          </Text>
+        {name}
+        {row.cells.map((cell, index) => (
+          <CellText key={index} {...cell} fill />
         ))}
       </Row>
+    );
+  }
+  return (
+    <View>
+      {name}
+      {row.cells.map((cell, index) => (
+        <Row key={index} spread wrap gap="xs" align="baseline">
+          <Text variant="caption">{stackUnder[index]}</Text>
+          <CellText {...cell} />
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+function BarRow({ row, stackUnder }: { row: TableRow; stackUnder?: readonly string[] }) {
+  const { bar, note, summary, onPress, testID } = row;
+  const frame = { 'aria-label': summary, style: styles.row, testID };
+  const content = (
+    <>
+      <Figures row={row} stackUnder={stackUnder} />
       {bar && <UsualBar {...bar} />}
       {note ? <Text variant="caption">{note}</Text> : null}
     </>
   );
-  const shared = { 'aria-label': summary, style: styles.row, testID };
   return onPress ? (
-    <Touchable {...shared} onPress={onPress}>
+    <Touchable {...frame} onPress={onPress}>
       {content}
     </Touchable>
   ) : (
-    <View {...shared} accessible role="group">
+    <View {...frame} accessible role="group">
       {content}
+    </View>
+  );
+}
+
+/** A table of durations, each row over a bar that sets it against the usual. */
+export function BarTable({ titles, rows }: { titles: string[]; rows: readonly TableRow[] }) {
+  const cramped = useCramped();
+  return (
+    <View>
+      {!cramped && (
+        <Row aria-hidden gap="xs" align="flex-end">
+          {titles.map((title, index) => (
+            <Text key={title} variant="label" style={index === 0 ? styles.name : styles.cell}>
+              {title}
+            </Text>
+          ))}
+        </Row>
+      )}
+      {rows.map((row, index) => (
+        <BarRow key={index} row={row} stackUnder={cramped ? titles.slice(1) : undefined} />
+      ))}
     </View>
   );
 }
@@ -105,17 +118,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.control,
   },
-  name: { flex: 1.25 },
-  cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  track: { height: 6, borderRadius: 3 },
-  fill: { position: 'absolute', height: 6, borderRadius: 3 },
-  mark: {
-    position: 'absolute',
-    top: -3,
-    width: 6,
-    height: 12,
-    marginLeft: -3,
-    borderLeftWidth: 2,
-    borderRightWidth: 2,
-  },
+  name: { flex: 1.2 },
+  cell: { flex: 1, textAlign: 'right' },
+  figures: { fontVariant: ['tabular-nums'] },
 });

@@ -1,54 +1,56 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
 import { HowItsScored } from '@/components/how-its-scored';
 import { TwoColumns } from '@/components/two-columns';
 import { useShownDay } from '@/features/scores/use-shown-day';
 import { useLayout } from '@/theme';
 import { ConsistencySection } from './consistency/consistency-section';
+import { DebtGlance } from './debt/debt-glance';
 import { DebtSection } from './debt/debt-section';
 import { OutlookSection } from './debt/outlook-section';
 import { NightDetail } from './night/night-detail';
 import { NoNight } from './night/no-night';
 import { scoringSteps } from './scoring-steps';
-import { isScored, type SleepView } from './use-sleep-view';
+import { isScored, type ScoredView, type SleepView } from './use-sleep-view';
 
-interface Props {
-  view: SleepView;
+interface Actions {
   onOpenDay: (date: string) => void;
   onCorrect: () => void;
+  onScrollTo: (section: View | null) => void;
 }
 
-export function SleepDetail({ view, onOpenDay, onCorrect }: Props) {
+function ScoredDay({ view, onOpenDay, onCorrect, onScrollTo }: Actions & { view: ScoredView }) {
   const shown = useShownDay();
   const { twoColumns } = useLayout();
-  const explanation = <HowItsScored steps={scoringSteps(view.score)} />;
-  if (!isScored(view)) {
-    return (
-      <>
-        <NoNight key={view.date} view={view} />
-        {explanation}
-      </>
-    );
-  }
-
-  const isLatest = view.date >= shown.date;
-  // Beside the debt and its outlook, the night's column has the room for consistency.
-  const consistencyAtLeft = twoColumns && isLatest;
-  const consistency = <ConsistencySection view={view} />;
+  const debt = useRef<View>(null);
+  const glance = !twoColumns && (
+    <DebtGlance debt={view.score.sleepDebtMin} onPress={() => onScrollTo(debt.current)} />
+  );
   return (
     <TwoColumns
-      left={
-        <>
-          <NightDetail view={view} onCorrect={onCorrect} />
-          {consistencyAtLeft && consistency}
-        </>
-      }
+      left={<NightDetail view={view} aside={glance} onCorrect={onCorrect} />}
       right={
         <>
-          <DebtSection view={view} first={shown.first ?? view.date} onOpen={onOpenDay} />
-          {isLatest && <OutlookSection view={view} />}
-          {!consistencyAtLeft && consistency}
-          {explanation}
+          <View ref={debt}>
+            <DebtSection view={view} first={shown.first ?? view.date} onOpen={onOpenDay} />
+          </View>
+          {view.date >= shown.date && <OutlookSection view={view} />}
+          <ConsistencySection view={view} />
         </>
       }
     />
+  );
+}
+
+export function SleepDetail({ view, ...actions }: Actions & { view: SleepView }) {
+  return (
+    <>
+      {isScored(view) ? (
+        <ScoredDay view={view} {...actions} />
+      ) : (
+        <NoNight key={view.date} view={view} />
+      )}
+      <HowItsScored steps={scoringSteps(view.score)} />
+    </>
   );
 }

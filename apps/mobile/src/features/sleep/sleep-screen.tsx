@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { Button } from '@/components/button';
 import { DayStepper } from '@/components/day-stepper';
 import { QueryState } from '@/components/query-state';
@@ -17,13 +17,19 @@ export function SleepScreen({ date }: { date?: string }) {
   const query = useSleepView(day.date);
   const { hasData, sample } = useHealthStatus();
   const scroll = useRef<ScrollView>(null);
+  const top = useRef<View>(null);
   const [correcting, setCorrecting] = useState(false);
   const view = query.data;
   const [recorded] = view?.score?.sleepOffers ?? [];
 
+  function scrollTo(section: View | null) {
+    const topOf = (part: View | null) => part?.getBoundingClientRect().top ?? 0;
+    scroll.current?.scrollTo({ y: topOf(section) - topOf(top.current), animated: false });
+  }
+
   function openDay(next: string) {
     day.onChange(next);
-    scroll.current?.scrollTo({ y: 0, animated: false });
+    scrollTo(top.current);
   }
 
   return (
@@ -46,13 +52,16 @@ export function SleepScreen({ date }: { date?: string }) {
     >
       {hasData ? (
         <>
-          <DayStepper {...day} />
+          <View ref={top}>
+            <DayStepper {...day} />
+          </View>
           <ShownDayNotice date={day.date} />
           <QueryState query={query}>
             {(loaded) => (
               <SleepDetail
                 view={loaded}
                 onOpenDay={openDay}
+                onScrollTo={scrollTo}
                 onCorrect={() => setCorrecting(true)}
               />
             )}

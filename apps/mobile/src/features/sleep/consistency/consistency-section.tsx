@@ -2,18 +2,25 @@ import { usualNight, weekRhythm } from '@recovery/core';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
-import { formatDate } from '@/components/format';
+import { formatClockMinute, formatDate } from '@/components/format';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import type { ScoredView } from '../use-sleep-view';
 import { formatWindow, RhythmChart } from './rhythm-chart';
 
+function spreadOf(beds: number[]): string {
+  const [earliest, latest] = [Math.min(...beds), Math.max(...beds)].map(formatClockMinute);
+  return earliest === latest
+    ? `In bed at ${earliest} each night`
+    : `In bed between ${earliest} and ${latest}`;
+}
+
 export function ConsistencySection({ view: { days, day, score } }: { view: ScoredView }) {
   const rhythm = weekRhythm(days, day, usualNight(days, day));
   const { nights, usual, oddNight } = rhythm;
   const consistency = score.bedtimeConsistency;
-  const drawn = nights.some(({ window }) => window);
+  const beds = nights.flatMap(({ window }) => window?.bed ?? []);
   return (
     <Section title="Bedtime consistency" testID="consistency">
       <Card>
@@ -23,9 +30,7 @@ export function ConsistencySection({ view: { days, day, score } }: { view: Score
           ) : (
             <Figure variant="large" value={consistency} unit="of 100" testID="consistency-score" />
           )}
-          {usual && drawn && (
-            <Text variant="caption">{`Your usual window, shaded, is ${formatWindow(usual)}`}</Text>
-          )}
+          {beds.length > 1 && <Text variant="caption">{spreadOf(beds)}</Text>}
         </View>
         {oddNight && (
           <Notice
@@ -34,7 +39,8 @@ export function ConsistencySection({ view: { days, day, score } }: { view: Score
             testID="odd-night"
           />
         )}
-        {drawn && <RhythmChart rhythm={rhythm} />}
+        {beds.length > 0 && <RhythmChart rhythm={rhythm} />}
+        {usual && <Text variant="caption">{`Your usual window is ${formatWindow(usual)}.`}</Text>}
       </Card>
     </Section>
   );

@@ -6,6 +6,8 @@ import { linearScale } from '@/components/chart/scale';
 import { formatClockMinute, formatDate, formatLongDate } from '@/components/format';
 import { useColors, wash } from '@/theme';
 import { clockTicks } from '../clock-ticks';
+import { FigureLine } from '../figure-line';
+import { useCramped } from '../use-cramped';
 
 const LABELS_WIDTH = 36;
 const ROW = 28;
@@ -22,6 +24,9 @@ export const formatWindow = ({ bed, wake }: ClockWindow) =>
   `${formatClockMinute(bed)} to ${formatClockMinute(wake)}`;
 
 const absence = ({ sleepless }: RhythmNight) => (sleepless ? 'Awake' : 'Missing');
+
+const inWords = (night: RhythmNight) =>
+  night.window ? formatWindow(night.window) : absence(night);
 
 interface BarProps {
   window: ClockWindow;
@@ -133,13 +138,16 @@ function Drawing({ rhythm, width }: { rhythm: Rhythm; width: number }) {
   );
 }
 
-/** Seven bars from bedtime to wake, over the usual window. */
+/** Seven bars from bedtime to wake, over the usual window. Large text gets them as a list. */
 export function RhythmChart({ rhythm }: { rhythm: Rhythm }) {
+  if (useCramped()) {
+    return rhythm.nights.map((night) => (
+      <FigureLine key={night.date} name={formatDate(night.date, 'EEE')} figure={inWords(night)} />
+    ));
+  }
+
   const summary = rhythm.nights
-    .map(
-      (night) =>
-        `${formatLongDate(night.date)}: ${night.window ? formatWindow(night.window) : absence(night)}`,
-    )
+    .map((night) => `${formatLongDate(night.date)}: ${inWords(night)}`)
     .join('. ');
   return (
     <ChartFrame

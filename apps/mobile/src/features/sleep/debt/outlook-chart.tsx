@@ -4,6 +4,8 @@ import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { formatDate, formatDuration, formatLongDate } from '@/components/format';
 import { useColors } from '@/theme';
+import { FigureLine } from '../figure-line';
+import { useCramped } from '../use-cramped';
 
 const TOP = 18;
 const FLOOR = 108;
@@ -12,9 +14,15 @@ const HEIGHT = FLOOR + 36;
 const LEAST_SCALE = 60;
 const LETTER_WIDTH = 6.4;
 
-/** The debt on each of the coming seven days. */
+/** The debt on each of the coming seven days. Large text gets it as a list. */
 export function OutlookChart({ outlook: { days, clearsOn } }: { outlook: DebtOutlook }) {
   const colors = useColors();
+  if (useCramped()) {
+    return days.map(({ date, debt }) => (
+      <FigureLine key={date} name={formatDate(date, 'EEE d')} figure={formatDuration(debt)} />
+    ));
+  }
+
   const scale = Math.max(LEAST_SCALE, ...days.map(({ debt }) => debt));
   const summary = days
     .map(({ date, debt }) => `${formatLongDate(date)} ${formatDuration(debt)}`)

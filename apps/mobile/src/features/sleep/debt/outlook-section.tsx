@@ -25,15 +25,16 @@ export function OutlookSection({ view }: { view: ScoredView }) {
   }
   const outlook = projectDebt(view.days, view.day, usual);
   const { sleepDebtMin } = view.score;
-  const { headline, detail } = outlookWords(outlook, sleepDebtMin, usual.asleep);
+  const { headline, condition, reasons } = outlookWords(outlook, sleepDebtMin, usual.asleep);
   return (
     <Section title={title} testID="outlook">
       <Card>
         <Column gap="xs">
           <Text variant="heading">{headline}</Text>
-          <Text variant="caption">{detail}</Text>
+          <Text variant="caption">{condition}</Text>
         </Column>
         {outlook.days.some(({ debt }) => debt > 0) && <OutlookChart outlook={outlook} />}
+        {reasons ? <Text variant="caption">{reasons}</Text> : null}
       </Card>
       <BedtimeCard view={view} usual={usual} />
     </Section>

@@ -1,23 +1,31 @@
 import type { DebtOutlook } from '@recovery/core';
-import { formatDate, formatDuration, formatLongDate } from '@/components/format';
+import { formatDate, formatDuration } from '@/components/format';
+
+const dayName = (date: string) => formatDate(date, 'EEEE d MMM');
+
+function headlineOf({ days, clearsOn }: DebtOutlook, debt: number): string {
+  if (clearsOn === null) {
+    const last = days.at(-1)!;
+    const change = last.debt < debt ? 'Down to' : 'At';
+    return `${change} ${formatDuration(last.debt)} by ${dayName(last.date)}`;
+  }
+  return debt > 0 ? `Clears on ${dayName(clearsOn)}` : 'No debt to clear';
+}
 
 /** What the coming days bring for a member who owes `debt` and sleeps `usual` each night. */
-export function outlookWords({ days, clearsOn }: DebtOutlook, debt: number, usual: number) {
-  const last = days.at(-1)!;
-  const condition = `If you sleep your usual ${formatDuration(usual)} each night.`;
-  if (clearsOn === null) {
-    const change = last.debt < debt ? 'Down to' : 'At';
-    const risen = formatDuration(last.nights.at(-1)?.usual ?? usual);
-    return {
-      headline: `${change} ${formatDuration(last.debt)} by ${formatDate(last.date, 'EEEE d MMM')}`,
-      detail: `${condition} Some remains because your usual rises to ${risen} as older, shorter nights leave the 30 days.`,
-    };
-  }
-  const staysClear = debt === 0 && days.every((day) => day.debt === 0);
+export function outlookWords(outlook: DebtOutlook, debt: number, usual: number) {
+  const highest = Math.max(...outlook.days.map(({ nights }) => nights.at(-1)?.usual ?? usual));
+  const each = `you sleep your usual ${formatDuration(usual)} each night`;
+  const staysClear = debt === 0 && highest <= usual;
   return {
-    headline: staysClear ? 'No debt to clear' : `Clears on ${formatLongDate(clearsOn)}`,
-    detail: staysClear
-      ? `It stays that way if you sleep your usual ${formatDuration(usual)} each night.`
-      : `${condition} A short night drops out after seven days, and a long one repays nothing.`,
+    headline: headlineOf(outlook, debt),
+    condition: staysClear ? `It stays that way if ${each}.` : `If ${each}.`,
+    reasons: [
+      debt > 0 && 'A short night drops out after seven days, and a long one repays nothing.',
+      highest > usual &&
+        `Your usual rises to ${formatDuration(highest)} as older nights leave its 30 days, which adds to the sum.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
   };
 }

@@ -1,10 +1,12 @@
 import { CALIBRATION_DAYS, type DayScore, type Night, usualNight } from '@recovery/core';
+import type { ReactNode } from 'react';
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
 import { formatClockMinute, formatDuration, noValue } from '@/components/format';
 import { Hero } from '@/components/hero';
 import { Row } from '@/components/row';
 import { StatRow } from '@/components/stat-row';
+import { Text } from '@/components/text';
 import type { ScoredView } from '../use-sleep-view';
 import { clockAt, percent } from '../words';
 
@@ -19,19 +21,30 @@ function againstUsual({ usualSleepMin, inputs, correction }: DayScore, asleep: n
   return `${formatDuration(difference)} ${difference > 0 ? 'more' : 'less'} than ${usual}`;
 }
 
-export function NightHero({ score, night }: { score: DayScore; night: Night }) {
+interface HeroProps {
+  score: DayScore;
+  night: Night;
+  aside: ReactNode;
+}
+
+export function NightHero({ score, night, aside }: HeroProps) {
   const nights = score.inputs.sleep?.validDays ?? 0;
   const estimated = night.kind === 'estimated' && night.inBed > 0;
   const calibrating = nights < CALIBRATION_DAYS;
   return (
     <Column gap="sm">
-      <Hero
-        label="Time asleep"
-        color="sleep"
-        value={formatDuration(night.asleep)}
-        comparison={againstUsual(score, night.asleep)}
-        testID="time-asleep"
-      />
+      <Column gap="xs">
+        <Row spread wrap>
+          <Hero
+            label="Time asleep"
+            color="sleep"
+            value={formatDuration(night.asleep)}
+            testID="time-asleep"
+          />
+          {aside}
+        </Row>
+        <Text color="textSecondary">{againstUsual(score, night.asleep)}</Text>
+      </Column>
       {(estimated || calibrating) && (
         <Row wrap>
           {estimated && <Badge label="Estimated from time in bed" />}

@@ -14,7 +14,10 @@ interface Props {
 export function SourceSection({ score, night, onCorrect }: Props) {
   const others = score.sleepOffers
     .filter(({ source }) => source !== night.source)
-    .map(({ source, asleep }) => `${source} (${formatDuration(asleep)})`);
+    .map(
+      ({ source, asleep, kind }) =>
+        `${source} (${formatDuration(asleep)} ${kind === 'estimated' ? 'in bed' : 'asleep'})`,
+    );
   const also = others.length > 0 ? ` Also recorded by ${formatList(others)}.` : '';
   return (
     <Section title="Source" testID="source">

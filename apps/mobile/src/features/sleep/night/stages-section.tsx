@@ -1,12 +1,12 @@
 import { FEWEST_USUAL_NIGHTS, type Night, type UsualStages, usualStages } from '@recovery/core';
-import { View } from 'react-native';
+
 import { Card } from '@/components/card';
 import { StackedBar } from '@/components/chart/stacked-bar';
 import { formatDuration, noValue } from '@/components/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
-import { TableHead, TableRow } from '../bar-table';
+import { BarTable, type TableRow } from '../bar-table';
 import type { ScoredView } from '../use-sleep-view';
 import { percent, signedDuration } from '../words';
 import { stageLooks } from './stages';
@@ -16,14 +16,14 @@ function stageParts(night: Night, usuals: UsualStages | null) {
     ...stageLooks[stage],
     value: night[stage],
     usual: usuals?.[stage],
-    isSleep: stage !== 'awake',
+    hasShare: stage !== 'awake',
   });
   const unstaged = {
     name: 'Unstaged',
     color: 'textTertiary',
     value: night.unstaged,
     usual: undefined,
-    isSleep: true,
+    hasShare: false,
   } as const;
   const asleep = (['deep', 'light', 'rem'] as const).map(staged);
   return [...asleep, ...(night.unstaged > 0 ? [unstaged] : []), staged('awake')];
@@ -36,26 +36,24 @@ function outOfRange({ value, usual }: Part): string | undefined {
   return `${value > usual.usual ? 'Above' : 'Below'} your usual range`;
 }
 
-function StageRow({ part, asleep, scale }: { part: Part; asleep: number; scale: number }) {
+function stageRow(part: Part, asleep: number, scale: number): TableRow {
   const { name, value, color } = part;
   const usual = part.usual?.usual ?? null;
   const note = outOfRange(part);
   const against = usual === null ? undefined : `usual ${formatDuration(usual)}`;
-  return (
-    <TableRow
-      name={name}
-      aside={part.isSleep ? percent(value / Math.max(1, asleep)) : undefined}
-      cells={[
-        { text: formatDuration(value) },
-        { text: usual === null ? noValue : formatDuration(usual), quiet: true },
-        { text: usual === null ? noValue : signedDuration(value - usual), quiet: !note },
-      ]}
-      bar={{ value, usual, scale, color }}
-      note={note}
-      summary={[`${name} ${formatDuration(value)}`, against, note].filter(Boolean).join(', ')}
-      testID={`stage-${name.toLowerCase()}`}
-    />
-  );
+  return {
+    name,
+    aside: part.hasShare ? percent(value / Math.max(1, asleep)) : undefined,
+    cells: [
+      { text: formatDuration(value) },
+      { text: usual === null ? noValue : formatDuration(usual), quiet: true },
+      { text: usual === null ? noValue : signedDuration(value - usual), quiet: !note },
+    ],
+    bar: { value, usual, scale, color },
+    note,
+    summary: [`${name} ${formatDuration(value)}`, against, note].filter(Boolean).join(', '),
+    testID: `stage-${name.toLowerCase()}`,
+  };
 }
 
 export function StagesSection({ view, night }: { view: ScoredView; night: Night }) {
@@ -87,12 +85,10 @@ export function StagesSection({ view, night }: { view: ScoredView; night: Night 
           parts={parts}
           summary={parts.map(({ name, value }) => `${name} ${formatDuration(value)}`).join(', ')}
         />
-        <View>
-          <TableHead titles={['Stage', 'Night', 'Usual', '+/−']} />
-          {parts.map((part) => (
-            <StageRow key={part.name} part={part} asleep={night.asleep} scale={scale} />
-          ))}
-        </View>
+        <BarTable
+          titles={['Stage', 'Night', 'Usual', '+/−']}
+          rows={parts.map((part) => stageRow(part, night.asleep, scale))}
+        />
       </Card>
     </Section>
   );

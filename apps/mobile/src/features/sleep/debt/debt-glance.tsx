@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { formatDuration } from '@/components/format';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { radius, space, useColors } from '@/theme';
+
+/** Keeps the debt in a phone's first screenful, and leads down to its nights. */
+export function DebtGlance({ debt, onPress }: { debt: number; onPress: () => void }) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={`Seven-night debt ${formatDuration(debt)}, show its nights`}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.card }]}
+    >
+      <Row gap="xs" spread>
+        <Text variant="label">Debt</Text>
+        <Icon name="arrow-down" size={13} />
+      </Row>
+      <Text variant="figure">{formatDuration(debt)}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.control, paddingHorizontal: space.md, paddingVertical: space.sm },
+});
