@@ -37,12 +37,14 @@ export async function startServer(
   const { db, close } = await openDatabase(settings);
   try {
     const app = await createApp(settings, db, webDirectory);
-    const { HOST, PORT } = settings;
-    const server: Server = await app.listen(PORT, HOST).catch((error) => {
+    const { BIND_ADDRESS, PORT } = settings;
+    const server: Server = await app.listen(PORT, BIND_ADDRESS).catch((error) => {
       const reason =
         error.code === 'EADDRINUSE' ? 'it is in use. Choose another with --port.' : error.message;
-      throw new SetupError(`Cannot listen on ${HOST} port ${PORT}: ${reason}`);
+      throw new SetupError(`Cannot listen on ${BIND_ADDRESS} port ${PORT}: ${reason}`);
     });
+    // Longer than a proxy's usual minute, or it may send a request down a closing connection.
+    server.keepAliveTimeout = 65_000;
     return {
       url: await app.getUrl(),
       db,

@@ -3,7 +3,7 @@ import { isProduction, readSettings } from './settings';
 
 test('by default the server is local, and empty variables are unset', () => {
   const settings = readSettings({ DATABASE_URL: '', PORT: '' });
-  expect(settings).toMatchObject({ HOST: '127.0.0.1', PORT: 8787 });
+  expect(settings).toMatchObject({ BIND_ADDRESS: '127.0.0.1', PORT: 8787 });
   expect([settings.DATABASE_URL, isProduction(settings)]).toEqual([undefined, false]);
 });
 

@@ -26,7 +26,7 @@ const origins = z
 /** Each setting is the environment variable of the same name. docs/server.md describes them. */
 const variables = z.object({
   NODE_ENV: text,
-  HOST: z.string().default('127.0.0.1'),
+  BIND_ADDRESS: z.string().default('127.0.0.1'),
   PORT: count.max(65_535).default(8787),
   DATA_DIR: z.string().default(envPaths('recovery-tracker', { suffix: '' }).data),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected postgres://…' }).optional(),

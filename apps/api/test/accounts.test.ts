@@ -145,3 +145,13 @@ test('simultaneous local purchases give one trial, which lapses after seven days
   const restored = await clientFor(server.url, later.body.accessToken)('verifyReceipt', { body });
   expect(restored.body).toMatchObject({ status: 'expired', trialUsed: true });
 });
+
+test('simultaneous reads each get their own account’s rows', async () => {
+  const members = await Promise.all([1, 2, 3].map(() => newMember(server.url)));
+  for (const member of members) await member.call('verifyReceipt', { body: localReceipt() });
+  const readers = Array(15).fill(members).flat();
+  const replies = await Promise.all(readers.map((member) => member.call('entitlement')));
+  expect(replies.map(({ body }) => body.entitlement.userId)).toEqual(
+    readers.map(({ user }) => user.id),
+  );
+});

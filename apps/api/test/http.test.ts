@@ -94,6 +94,12 @@ test('signed-in calls are limited by account, not by address', async () => {
   expect(statuses).toEqual([200, 200, 200, 429, 200]);
 });
 
+test('a port in use and a key file of the wrong kind are named at start-up', async () => {
+  await expect(startTestServer({ PORT: new URL(server.url).port })).rejects.toThrow(/is in use/);
+  const apple = { APPLE_BUNDLE_ID: 'app', APPLE_ROOT_CA_FILE: join(folder, 'private.txt') };
+  await expect(startTestServer(apple)).rejects.toThrow(/^APPLE_ROOT_CA_FILE names/);
+});
+
 test('a fault of our own is logged without the request’s content', async () => {
   const member = await newMember(server.url);
   const logged = vi.spyOn(console, 'error').mockImplementation(() => {});

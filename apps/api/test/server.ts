@@ -13,6 +13,9 @@ export async function startTestServer(env = {}, webDirectory = undefined) {
     ...database.env,
     ...env,
   });
-  const { url, db, close } = await startServer(settings, webDirectory);
+  const { url, db, close } = await startServer(settings, webDirectory).catch(async (error) => {
+    await database.drop();
+    throw error;
+  });
   return { url, db, settings, stop: () => close().then(database.drop) };
 }

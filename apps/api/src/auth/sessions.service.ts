@@ -2,6 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import type { Session, User } from '@recovery/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { toUser, userColumns } from '../account/user';
+import { batchedReads } from '../db/batched-reads';
 import { DATABASE, type Database } from '../db/database';
 import { sessions, users } from './schema';
 import { Tokens } from './tokens';
@@ -13,36 +14,40 @@ const isLive = gt(sessions.expiresAt, sql`now()`);
 
 @Injectable()
 export class SessionsService {
-  private readonly memberQuery;
+  private readonly members;
 
   constructor(
     @Inject(DATABASE) private readonly db: Database,
     @Inject(Tokens) private readonly tokens: Tokens,
   ) {
-    this.memberQuery = db
-      .select(userColumns)
+    const query = db
+      .select({ sessionKey: sessions.token, user: userColumns })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
-      .where(and(eq(sessions.token, sql.placeholder('sessionKey')), isLive))
-      .prepare('session_member');
+      .where(and(sql`${sessions.token} = any(${sql.placeholder('keys')})`, isLive))
+      .prepare('session_members');
+    this.members = batchedReads(
+      (keys) => query.execute({ keys }),
+      (row) => row.sessionKey,
+    );
   }
 
   /** Asks the database every time, so that sign-out and deletion take effect at once. */
-  async memberFor(accessToken: string): Promise<User> {
-    return this.memberOf(await this.tokens.read('access', accessToken));
+  memberFor(accessToken: string): Promise<User> {
+    return this.memberOf(this.tokens.read('access', accessToken));
   }
 
   async describe(sessionKey: string): Promise<Session> {
     return {
       user: await this.memberOf(sessionKey),
-      accessToken: await this.tokens.sign('access', sessionKey),
-      refreshToken: await this.tokens.sign('refresh', sessionKey),
+      accessToken: this.tokens.sign('access', sessionKey),
+      refreshToken: this.tokens.sign('refresh', sessionKey),
     };
   }
 
   /** The refresh token stays the same, so a lost reply signs nobody out. */
   async refresh(refreshToken: string): Promise<Session> {
-    const sessionKey = await this.tokens.read('refresh', refreshToken);
+    const sessionKey = this.tokens.read('refresh', refreshToken);
     await this.db
       .update(sessions)
       .set({ expiresAt: new Date(Date.now() + SESSION_SECONDS * 1000) })
@@ -51,12 +56,12 @@ export class SessionsService {
   }
 
   async end(refreshToken: string): Promise<void> {
-    const sessionKey = await this.tokens.read('refresh', refreshToken);
+    const sessionKey = this.tokens.read('refresh', refreshToken);
     await this.db.delete(sessions).where(eq(sessions.token, sessionKey));
   }
 
   private async memberOf(sessionKey: string): Promise<User> {
-    const [row] = await this.memberQuery.execute({ sessionKey });
-    return toUser(row);
+    const [row] = await this.members(sessionKey);
+    return toUser(row?.user);
   }
 }

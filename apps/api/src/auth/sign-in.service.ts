@@ -18,7 +18,7 @@ const emailTaken = (advice: string) =>
 @Injectable()
 export class SignInService {
   private readonly auth: BetterAuth;
-  /** Hashing shares Node's four worker threads with the token checks of every other request. */
+  /** Hashing is slow by design, so a burst of sign-ins gets two cores and two connections. */
   private readonly hashing = pLimit(2);
 
   constructor(

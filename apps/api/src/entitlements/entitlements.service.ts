@@ -2,6 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { localTerm, type Entitlement, type Plan, type Receipt } from '@recovery/contract';
 import { eq, sql } from 'drizzle-orm';
 import { withAccountLocked } from '../account/user';
+import { batchedReads } from '../db/batched-reads';
 import { DATABASE, type Database } from '../db/database';
 import { notSignedIn, Refusal } from '../http/refusal';
 import { isProduction, SETTINGS, type Settings } from '../settings';
@@ -28,7 +29,7 @@ const notOffered = (kind: string) =>
 @Injectable()
 export class EntitlementsService {
   private readonly stores: { apple?: AppStore; google?: PlayStore };
-  private readonly ownedQuery;
+  private readonly purchasesOf;
 
   constructor(
     @Inject(DATABASE) private readonly db: Database,
@@ -38,19 +39,24 @@ export class EntitlementsService {
       apple: settings.APPLE_BUNDLE_ID ? new AppStore(settings) : undefined,
       google: settings.PLAY_PACKAGE_NAME ? new PlayStore(settings) : undefined,
     };
-    this.ownedQuery = db
+    const query = db
       .select()
       .from(purchases)
-      .where(eq(purchases.userId, sql.placeholder('userId')))
+      .where(sql`${purchases.userId} = any(${sql.placeholder('keys')})`)
       .prepare('owned_purchases');
+    this.purchasesOf = batchedReads(
+      (keys) => query.execute({ keys }),
+      (row) => row.userId,
+    );
   }
 
   async current(userId: string): Promise<Entitlement | null> {
     const owned = await this.owned(userId);
     const stale = owned.filter((purchase) => isStale(purchase, Date.now()));
+    if (stale.length === 0) return bestEntitlement(owned, Date.now());
     // While a store cannot be reached, what it last said stands.
     await Promise.allSettled(stale.map((purchase) => this.recheck(purchase)));
-    return bestEntitlement(stale.length > 0 ? await this.owned(userId) : owned, Date.now());
+    return bestEntitlement(await this.owned(userId), Date.now());
   }
 
   async verify(userId: string, receipt: Receipt): Promise<Entitlement> {
@@ -68,7 +74,7 @@ export class EntitlementsService {
   }
 
   private async owned(userId: string): Promise<Purchase[]> {
-    return (await this.ownedQuery.execute({ userId })).filter((purchase) => this.counts(purchase));
+    return (await this.purchasesOf(userId)).filter((purchase) => this.counts(purchase));
   }
 
   private ask(receipt: Exclude<Receipt, { store: 'local' }>): Promise<Statement> {
