@@ -6,10 +6,19 @@ import { runExpo } from '../build/expo';
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
 // Parts of paths that a release bundle must hold, or must not.
-const everywhere = { has: [] as string[], lacks: ['simulated-watch', '.web.ts', '/test/'] };
+const everywhere = {
+  has: ['modules/store-billing', 'may-bill-locally.native'],
+  lacks: ['simulated-watch', 'storage-link', 'mobile/test/'],
+};
 const platforms = {
-  ios: { has: [] as string[], lacks: ['react-native-health-connect'] },
-  android: { has: [] as string[], lacks: ['react-native-healthkit', 'expo-widgets'] },
+  ios: {
+    has: ['react-native-healthkit', 'modules/watch-link', 'ios-layout'],
+    lacks: ['react-native-health-connect'],
+  },
+  android: {
+    has: ['react-native-health-connect', 'modules/score-widget'],
+    lacks: ['react-native-healthkit', 'expo-widgets'],
+  },
 };
 
 export function checkBundles(folder: string): string {

@@ -29,7 +29,7 @@ export function checkProjects(folder: string): string {
   symlinkSync(resolve('node_modules'), join(folder, 'node_modules'), 'junction');
   runExpo(['prebuild', '--no-install'], {
     cwd: folder,
-    env: { APP_ID: release.appId, APP_BUILD: release.build, APPLE_TEAM_ID: 'EXAMPLE123' },
+    env: { APP_ID: release.appId, APP_BUILD: release.build },
   });
   checkIosProject(folder, release);
   checkAndroidProject(folder, release);
