@@ -1,4 +1,11 @@
-import { dayOfDate, type DayScore, mergePacks, type Span } from '@recovery/core';
+import {
+  type Calendar,
+  packsForDays,
+  dayOfDate,
+  type DayScore,
+  mergePacks,
+  type Span,
+} from '@recovery/core';
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Database } from '@/db/database';
@@ -46,8 +53,11 @@ export const useScores = (from: string, to: string) =>
 export const useRecoveries = (from: string, to: string) =>
   useQuery(useScoreRead(['recoveries', from, to], (db) => readRecoveries(db, from, to)));
 
-export const useDigestsBefore = (date: string) =>
-  useQuery(useScoreRead(['digests', date], (db) => readDigestsBefore(db, dayOfDate(date))));
+export const useDigestsBefore = (date: string, enabled = true) =>
+  useQuery({
+    ...useScoreRead(['digests', date], (db) => readDigestsBefore(db, dayOfDate(date))),
+    enabled,
+  });
 
 /** The packs with records in the span, one a day. */
 export const usePacks = ({ start, end }: Span) =>
@@ -56,6 +66,16 @@ export const usePacks = ({ start, end }: Span) =>
       mergePacks(await readPacks(db, { start, end })),
     ),
   );
+
+/** The packs that decide a day's scores, for scoring it again with something added. */
+export const usePacksForDay = (date: string, calendar: Calendar, enabled: boolean) =>
+  useQuery({
+    ...useScoreRead(['packsForDay', date], (db) => {
+      const day = dayOfDate(date);
+      return packsForDays({ packs: (span) => readPacks(db, span) }, calendar, day, day);
+    }),
+    enabled,
+  });
 
 export const useScoreChanges = (date: string, figure: Figure) =>
   useQuery(useScoreRead(['changes', date, figure], (db) => readScoreChanges(db, date, figure)));

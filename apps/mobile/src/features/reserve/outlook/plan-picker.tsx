@@ -1,0 +1,75 @@
+import { type DayPlan, type DayScore, zoneFloor } from '@recovery/core';
+import { Column } from '@/components/column';
+import { formatDuration } from '@/components/format';
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/row';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Text } from '@/components/text';
+
+export const firstPlans = {
+  workout: { kind: 'workout', minutes: 45, zone: 2 },
+  nap: { kind: 'nap', minutes: 20 },
+} as const satisfies Record<DayPlan['kind'], DayPlan>;
+
+/** A sleep of under ten minutes is no nap, and one of three hours is a night. */
+const lengths = { workout: { least: 5, most: 300 }, nap: { least: 10, most: 120 } };
+const STEP = 5;
+
+const kindOptions = [
+  { value: 'workout', label: 'A workout' },
+  { value: 'nap', label: 'A nap' },
+] as const;
+const zoneOptions = [1, 2, 3, 4, 5].map((zone) => ({ value: zone, label: `Z${zone}` }));
+
+interface Props {
+  plan: DayPlan;
+  score: DayScore;
+  onChange: (plan: DayPlan) => void;
+}
+
+export function PlanPicker({ plan, score, onChange }: Props) {
+  const { least, most } = lengths[plan.kind];
+  const change = (by: number) => onChange({ ...plan, minutes: plan.minutes + by });
+  return (
+    <Column gap="sm">
+      <SegmentedControl
+        label="Preview"
+        options={kindOptions}
+        value={plan.kind}
+        onChange={(kind) => onChange(firstPlans[kind])}
+      />
+      <Row spread>
+        <IconButton
+          icon="remove"
+          label="Five minutes less"
+          disabled={plan.minutes <= least}
+          onPress={() => change(-STEP)}
+        />
+        <Column gap="xs" fill>
+          <Text variant="heading" align="center" aria-live="polite" testID="plan-length">
+            {formatDuration(plan.minutes)}
+          </Text>
+          <Text variant="caption" align="center">
+            {plan.kind === 'workout'
+              ? `in zone ${plan.zone}, from ${zoneFloor(plan.zone, score.maxHeartRate)} bpm`
+              : 'asleep'}
+          </Text>
+        </Column>
+        <IconButton
+          icon="add"
+          label="Five minutes more"
+          disabled={plan.minutes >= most}
+          onPress={() => change(STEP)}
+        />
+      </Row>
+      {plan.kind === 'workout' && (
+        <SegmentedControl
+          label="Heart-rate zone"
+          options={zoneOptions}
+          value={plan.zone}
+          onChange={(zone) => onChange({ ...plan, zone })}
+        />
+      )}
+    </Column>
+  );
+}

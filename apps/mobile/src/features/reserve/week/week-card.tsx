@@ -1,0 +1,110 @@
+import { G, Line, Rect } from 'react-native-svg';
+import { Card } from '@/components/card';
+import { ChartFrame } from '@/components/chart/chart-frame';
+import { ChartLabel } from '@/components/chart/chart-label';
+import { formatDate, noValue } from '@/components/format';
+import { Legend } from '@/components/legend';
+import { useColors } from '@/theme';
+import { LevelGrid, type Plot, plotOf } from '../curve/plot';
+import type { ReserveView } from '../use-reserve-view';
+import { describeLevels, WEEK_DAYS, type WeekDay, weekDays } from './week-days';
+
+const HEIGHT = 240;
+const HALF_BAR = 8;
+/** A label needs this much room above or below its bar. */
+const LABEL_ROOM = 15;
+
+function DayBar({ plot, week, index }: { plot: Plot; week: WeekDay[]; index: number }) {
+  const colors = useColors();
+  const { y } = plot;
+  const x = plot.x(index + 0.5);
+  const { levels } = week[index]!;
+  if (!levels) {
+    return (
+      <ChartLabel x={x} y={y(50) - 4}>
+        {noValue}
+      </ChartLabel>
+    );
+  }
+
+  const { high, low, close } = levels;
+  const next = week.findIndex((day, at) => at > index && day.levels !== null);
+  const carries = week[next]?.levels?.restarted === false;
+  const top = y(high);
+  const bottom = Math.max(y(low), top + 2);
+  // At the ends of the scale a label moves beside its bar.
+  const label = (level: number, fits: boolean, outside: number, beside: number) => (
+    <ChartLabel
+      x={fits ? x : x + HALF_BAR + 2}
+      y={fits ? outside : beside}
+      anchor={fits ? 'middle' : 'start'}
+      color="text"
+    >
+      {level}
+    </ChartLabel>
+  );
+  return (
+    <G>
+      <Rect
+        x={x - HALF_BAR}
+        y={top}
+        width={2 * HALF_BAR}
+        height={bottom - top}
+        rx={4}
+        fill={colors.reserve}
+        fillOpacity={index === WEEK_DAYS - 1 ? 1 : 0.55}
+      />
+      <Line
+        x1={x - HALF_BAR}
+        x2={carries ? plot.x(next + 0.5) - HALF_BAR : x + HALF_BAR + 3}
+        y1={y(close)}
+        y2={y(close)}
+        stroke={colors.text}
+        strokeWidth={1.5}
+      />
+      {label(high, top >= LABEL_ROOM, top - 5, top + 9)}
+      {high !== low && label(low, bottom <= plot.bottom - LABEL_ROOM, bottom + 14, bottom - 4)}
+    </G>
+  );
+}
+
+/** Each day's low to high, with a line where its close carries into the next. */
+export function WeekCard({ view }: { view: ReserveView }) {
+  const week = weekDays(view);
+  const summary = week.map((day) => `${formatDate(day.date)}: ${describeLevels(day)}`).join('. ');
+
+  function draw(width: number) {
+    const plot = plotOf({ start: 0, end: WEEK_DAYS }, width, HEIGHT);
+    return (
+      <>
+        <LevelGrid plot={plot} />
+        {week.map(({ date }, index) => (
+          <G key={date}>
+            <DayBar plot={plot} week={week} index={index} />
+            <ChartLabel
+              x={plot.x(index + 0.5)}
+              y={HEIGHT - 3}
+              color={date === view.score.date ? 'text' : undefined}
+            >
+              {formatDate(date, 'EEE')}
+            </ChartLabel>
+          </G>
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <Card>
+      <ChartFrame height={HEIGHT} summary={summary} testID="reserve-week">
+        {draw}
+      </ChartFrame>
+      <Legend
+        items={[
+          { label: 'Low to high', color: 'reserve' },
+          { label: 'Close, carried over', color: 'text' },
+        ]}
+      />
+    </Card>
+  );
+}
