@@ -17,7 +17,7 @@ async function expectReconciled(page) {
   expect(await numbers(level('statement-row'))).toEqual(deltas.map((delta) => (running += delta)));
   expect([running, await number(level('statement-close'))]).toEqual([figure, figure]);
   expect(open + total(await numbers(page.getByTestId('statement-total')))).toBe(figure);
-  await expect(page.getByTestId('reserve-curve').getByRole('img')).toHaveAccessibleName(
+  await expect(page.getByTestId('reserve-curve').getByRole('img').first()).toHaveAccessibleName(
     new RegExp(`opened at ${open},.*(is now|closed at) ${figure}\\.`),
   );
 }
@@ -58,12 +58,12 @@ test('a run of small drains opens, and its rows lead to their hour', async ({ ap
   );
   await expectAccessible(page);
 
-  const hour = details.filter({ hasText: /Heart rate (\d+ (above|below)|at) your usual/ }).first();
+  const hour = details.filter({ hasText: /Heart rate (\d+ (above|below)|at) your usual/ }).last();
   const [, clock, stress] = (await hour.textContent()).match(/(\d\d:\d\d)–.*stress (\d+)/);
   await hour.click();
   await expect(page.getByText(`${clock} · stress ${stress}`)).toBeVisible();
   await page.goBack();
-  await page.getByRole('button', { name: /^Night’s sleep/ }).click();
+  await page.getByRole('button', { name: /^Sleep \d/ }).click();
   await expect(page.getByRole('heading', { name: 'Sleep', level: 1 })).toBeVisible();
 });
 

@@ -53,7 +53,7 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-function chevron(expanded: boolean | undefined): IconName {
+export function chevron(expanded: boolean | undefined): IconName {
   if (expanded === undefined) return 'chevron-forward';
   return expanded ? 'chevron-up' : 'chevron-down';
 }

@@ -18,7 +18,8 @@ export function eventStart(day: DayScore, { cause, index, time }: ReserveEvent):
   if (cause === 'workout') return day.workouts[index]!.start;
   if (cause === 'nap') return day.naps[index]!.bedtime;
   if (cause === 'night' || cause === 'recovery') return day.sleep?.bedtime ?? time;
-  return day.hours[index]!.start;
+  const wake = day.sleep?.wake ?? time;
+  return Math.max(day.hours[index]!.start, wake < time ? wake : -Infinity);
 }
 
 /**

@@ -67,7 +67,7 @@ describe('the usual curve', () => {
 });
 
 describe('the statement', () => {
-  it('folds quiet hours, and keeps a stressful one apart', () => {
+  it('folds quiet hours, and keeps stressful ones apart', () => {
     const calm = days(4, (day) => heartRate(70, at(day, '07:00'), 300));
     const samples = [...calm, ...heartRate(90, at(3, '12:00'), 60)];
     const day = scoreAt({ samples, sleep: days(4, night) }, at(3, '13:00'));

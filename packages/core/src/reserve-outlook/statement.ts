@@ -4,8 +4,7 @@ import { USUAL_STRESS } from '../stress/stress';
 
 /** One spread above a usual hour. */
 export const STRESSFUL_FROM = 2 * USUAL_STRESS;
-const GREATEST_SMALL_DRAIN = 3;
-const SHORTEST_RUN = 3;
+const GREATEST_SMALL_ACTIVITY = 3;
 
 export const isStressful = ({ stress }: ScoredHour): boolean =>
   stress !== null && stress >= STRESSFUL_FROM;
@@ -13,32 +12,35 @@ export const isStressful = ({ stress }: ScoredHour): boolean =>
 /** One event, or a run of small hourly drains. */
 export interface StatementRow {
   events: [ReserveEvent, ...ReserveEvent[]];
+  /** The kind of hours that its drains come from, if they are small and hourly. */
+  hours: 'ordinary' | 'stressful' | null;
   delta: number;
   level: number;
 }
 
 const totalOf = (events: readonly ReserveEvent[]) => sum(events.map(({ delta }) => delta));
 
-function isSmallDrain({ hours }: DayScore, { cause, index, delta }: ReserveEvent): boolean {
-  const isHourly = cause === 'activity' || (cause === 'stress' && !isStressful(hours[index]!));
-  return isHourly && -delta <= GREATEST_SMALL_DRAIN;
+function kindOfHour({ hours }: DayScore, { cause, index, delta }: ReserveEvent) {
+  const isSmall = cause === 'stress' || (cause === 'activity' && -delta <= GREATEST_SMALL_ACTIVITY);
+  if (!isSmall) return null;
+  return isStressful(hours[index]!) ? 'stressful' : 'ordinary';
 }
 
 /** The day's events in order. The opening level plus the rows, or plus the totals, is the close. */
 export function reserveStatement(day: DayScore) {
-  const runs: StatementRow['events'][] = [];
+  const rows: StatementRow[] = [];
   for (const event of day.reserveEvents) {
-    const run = runs[runs.length - 1];
-    if (run && isSmallDrain(day, run[0]) && isSmallDrain(day, event)) run.push(event);
-    else runs.push([event]);
+    const { delta, level } = event;
+    const hours = kindOfHour(day, event);
+    const last = rows[rows.length - 1];
+    if (hours && last?.hours === hours) {
+      last.events.push(event);
+      last.delta += delta;
+      last.level = level;
+    } else {
+      rows.push({ events: [event], hours, delta, level });
+    }
   }
-  const rows = runs
-    .flatMap((run) =>
-      run.length >= SHORTEST_RUN ? [run] : run.map((event): typeof run => [event]),
-    )
-    .map((events): StatementRow => {
-      return { events, delta: totalOf(events), level: events[events.length - 1]!.level };
-    });
 
   const total = (kind: ReserveEvent['kind']) =>
     totalOf(day.reserveEvents.filter((event) => event.kind === kind));

@@ -1,6 +1,5 @@
 import type { CurvePoint, UsualPoint } from '@recovery/core';
-import { useId } from 'react';
-import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 import { useColors } from '@/theme';
 import type { ReserveView } from '../use-reserve-view';
 import type { Period } from './periods';
@@ -36,22 +35,6 @@ function UsualCurve({ plot, usual }: { plot: Plot; usual: readonly UsualPoint[] 
   );
 }
 
-function Fill({ plot, curve }: { plot: Plot; curve: readonly CurvePoint[] }) {
-  const { reserve } = useColors();
-  const id = useId();
-  return (
-    <>
-      <Defs>
-        <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={reserve} stopOpacity={0.2} />
-          <Stop offset={1} stopColor={reserve} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={`${plot.pathOf(curve)}V${plot.bottom}H0Z`} fill={`url(#${id})`} />
-    </>
-  );
-}
-
 interface Props {
   plot: Plot;
   view: ReserveView;
@@ -66,7 +49,6 @@ export function DayDrawing({ plot, view, periods, ahead }: Props) {
       <LevelGrid plot={plot} />
       <Shading plot={plot} periods={periods} />
       {view.usual && <UsualCurve plot={plot} usual={view.usual} />}
-      <Fill plot={plot} curve={view.curve} />
       {ahead && <CurveLine plot={plot} curve={ahead} dotted />}
       <CurveLine plot={plot} curve={view.curve} />
       <ClockAxis plot={plot} calendar={view.calendar} />

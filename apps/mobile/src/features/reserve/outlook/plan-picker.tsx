@@ -31,7 +31,7 @@ export function PlanPicker({ plan, score, onChange }: Props) {
   const { least, most } = lengths[plan.kind];
   const change = (by: number) => onChange({ ...plan, minutes: plan.minutes + by });
   return (
-    <Column gap="sm">
+    <Column>
       <SegmentedControl
         label="Preview"
         options={kindOptions}

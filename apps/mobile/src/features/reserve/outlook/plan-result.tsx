@@ -1,6 +1,5 @@
 import { type DayPlan, type DayScore, planSpan } from '@recovery/core';
 import { ChartFrame } from '@/components/chart/chart-frame';
-import { formatSigned } from '@/components/format';
 import { Legend } from '@/components/legend';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
@@ -63,7 +62,7 @@ export function PlanResult({ view, outlook, plan }: Props) {
             note:
               difference === 0
                 ? 'the same as without'
-                : `${formatSigned(difference)} against ${without.day.reserve} without`,
+                : `${Math.abs(difference)} ${difference > 0 ? 'higher' : 'lower'} than without`,
             testID: 'preview-reserve',
           },
           {

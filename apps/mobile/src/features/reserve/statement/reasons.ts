@@ -1,4 +1,10 @@
-import { eventStart, type ReserveEvent, type StatementRow, USUAL_STRESS } from '@recovery/core';
+import {
+  eventStart,
+  mean,
+  type ReserveEvent,
+  type StatementRow,
+  isStressful,
+} from '@recovery/core';
 import { capitalise, formatDate, formatDuration, formatNumber } from '@/components/format';
 import type { ReserveView } from '../use-reserve-view';
 import { dayClock } from '../words';
@@ -6,6 +12,7 @@ import { dayClock } from '../words';
 /** A row's words, and the screen with the night, workout or hour behind it. */
 export interface Reason {
   title: string;
+  clock: string;
   why: string;
   href: string;
 }
@@ -27,11 +34,14 @@ function stressReason({ score }: ReserveView, index: number): string {
   return `${facts.join(', ')}: stress ${stress}`;
 }
 
+const spanOf = (view: ReserveView, first: ReserveEvent, last = first) =>
+  `${dayClock(view, eventStart(view.score, first))}–${dayClock(view, last.time)}`;
+
 export function eventReason(view: ReserveView, event: ReserveEvent): Reason {
   const { score } = view;
   const { cause, index, time } = event;
   const on = `date=${score.date}`;
-  const span = `${dayClock(view, eventStart(score, event))}–${dayClock(view, time)}`;
+  const clock = cause === 'recovery' ? dayClock(view, time) : spanOf(view, event);
   const ofUsualDay = (load: number) =>
     `load ${formatNumber(load, load < 10 ? 1 : 0)}, against ${formatNumber(score.usualLoad)} in your usual day`;
 
@@ -40,46 +50,51 @@ export function eventReason(view: ReserveView, event: ReserveEvent): Reason {
       const { asleep, kind } = score.sleep!;
       const slept = `${formatDuration(asleep)} ${kind === 'measured' ? 'asleep' : 'in bed'}`;
       const why = `${slept}, against your usual ${formatDuration(score.usualSleepMin!)}`;
-      return { title: 'Night’s sleep', why, href: `/sleep?${on}` };
+      return { title: 'Sleep', clock, why, href: `/sleep?${on}` };
     }
     case 'nap': {
-      const why = `${formatDuration(score.naps[index]!.asleep)} asleep, ${span}`;
-      return { title: 'Nap', why, href: `/sleep?${on}` };
+      const why = `${formatDuration(score.naps[index]!.asleep)} asleep`;
+      return { title: 'Nap', clock, why, href: `/sleep?${on}` };
     }
     case 'recovery': {
       const room = 100 - (event.level - event.delta);
       const why = `A recovery of ${score.recovery}, with ${room} left to fill`;
-      return { title: 'Recovery', why, href: `/score/recovery?${on}` };
+      return { title: 'Recovery', clock, why, href: `/score/recovery?${on}` };
     }
     case 'workout': {
       const { id, activity, minutes, load } = score.workouts[index]!;
       const why = `${formatDuration(minutes)}, ${ofUsualDay(load)}`;
-      return { title: capitalise(activity), why, href: `/workout/${id}?${on}` };
+      return { title: capitalise(activity), clock, why, href: `/workout/${id}?${on}` };
     }
     case 'activity': {
       const why = capitalise(ofUsualDay(score.hours[index]!.activity));
-      return { title: `Activity, ${span}`, why, href: `/score/strain?${on}` };
+      return { title: 'Activity', clock, why, href: `/score/strain?${on}` };
     }
     case 'stress': {
-      const isRaised = (score.hours[index]!.stress ?? 0) > USUAL_STRESS;
-      const title = `${isRaised ? 'Stress' : 'Awake'}, ${span}`;
-      return { title, why: stressReason(view, index), href: `/score/stress?${on}&hour=${index}` };
+      const title = isStressful(score.hours[index]!) ? 'Stressful hour' : 'Ordinary hour';
+      return {
+        title,
+        clock,
+        why: stressReason(view, index),
+        href: `/score/stress?${on}&hour=${index}`,
+      };
     }
   }
 }
 
-export function runReason(view: ReserveView, { events }: StatementRow): Omit<Reason, 'href'> {
-  const last = events[events.length - 1]!;
-  const span = `${dayClock(view, eventStart(view.score, events[0]))}–${dayClock(view, last.time)}`;
-  const causes = events.some(({ cause }) => cause === 'activity')
-    ? 'being awake and moving about'
-    : 'being awake';
+export function runReason(view: ReserveView, row: StatementRow): Omit<Reason, 'href'> {
+  const { events } = row;
+  const { hours, stressBaseline } = view.score;
+  const rates = events.flatMap(({ index }) => hours[index]!.hr ?? []);
   const estimated = events.filter((event) => event.estimated).length;
-  const some = estimated > 0 && estimated < events.length ? `, ${estimated} of them estimated` : '';
-  return {
-    title: `Ordinary hours, ${span}`,
-    why: `${events.length} small drains from ${causes}${some}`,
-  };
+  const facts = [`${events.length} small drains`];
+  if (estimated > 0 && estimated < events.length) facts.push(`${estimated} estimated`);
+  if (rates.length > 0 && stressBaseline.hr) {
+    facts.push(against('heart rate', mean(rates), stressBaseline.hr.usual));
+  }
+  const several = events.some(({ index }) => index !== events[0].index);
+  const title = `${row.hours === 'stressful' ? 'Stressful' : 'Ordinary'} ${several ? 'hours' : 'hour'}`;
+  return { title, clock: spanOf(view, events[0], events.at(-1)), why: facts.join(', ') };
 }
 
 export function openingReason({ score, days }: ReserveView): string {

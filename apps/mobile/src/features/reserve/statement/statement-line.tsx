@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { formatSigned } from '@/components/format';
 import { Icon } from '@/components/icon';
+import { chevron } from '@/components/list-row';
+import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { type ColorRole, space, useColors } from '@/theme';
@@ -28,57 +30,42 @@ export function StatementLine(props: Props) {
   const { clock, title, why, color, badge, delta, level, onPress, expanded, nested, testID } =
     props;
   const colors = useColors();
-  const arrow = expanded ? 'chevron-up' : 'chevron-down';
   const content = (
     <>
       <View style={[styles.rail, color && { backgroundColor: colors[color] }]} />
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption">{why ? `${clock} · ${why}` : clock}</Text>
+      <View style={styles.body}>
+        <Row align="flex-start">
+          <Row wrap align="baseline" style={styles.heading}>
+            <Text variant="strong">{title}</Text>
+            <Text variant="caption">{clock}</Text>
+          </Row>
+          {delta !== undefined && (
+            <Text variant="value" color={delta > 0 ? 'reserve' : 'text'} testID="line-delta">
+              {formatSigned(delta)}
+            </Text>
+          )}
+          <Text
+            variant="value"
+            color={delta === undefined ? 'text' : 'textSecondary'}
+            align="right"
+            style={styles.level}
+            testID="line-level"
+          >
+            {level}
+          </Text>
+        </Row>
+        {why ? <Text variant="caption">{why}</Text> : null}
         {badge ? <Badge label={badge} /> : null}
       </View>
-      {delta !== undefined && (
-        <Text variant="value" color={delta > 0 ? 'reserve' : 'text'} testID="line-delta">
-          {formatSigned(delta)}
-        </Text>
-      )}
-      <Text
-        variant="value"
-        color={delta === undefined ? 'text' : 'textSecondary'}
-        align="right"
-        style={styles.level}
-        testID="line-level"
-      >
-        {level}
-      </Text>
       <View style={styles.arrow}>
-        {onPress && (
-          <Icon
-            name={expanded === undefined ? 'chevron-forward' : arrow}
-            size={16}
-            color="textTertiary"
-          />
-        )}
+        {onPress && <Icon name={chevron(expanded)} size={16} color="textTertiary" />}
       </View>
     </>
   );
-  const style = [styles.line, nested && styles.nested];
-  if (!onPress) {
-    return (
-      <View style={style} testID={testID}>
-        {content}
-      </View>
-    );
-  }
-  const amount = delta === undefined ? '' : ` ${formatSigned(delta)},`;
+  const frame = { testID, style: [styles.line, nested && styles.nested] };
+  if (!onPress) return <View {...frame}>{content}</View>;
   return (
-    <Touchable
-      aria-label={`${title}, ${clock}:${amount} level ${level}. ${why}${badge ? `. ${badge}` : ''}`}
-      aria-expanded={expanded}
-      onPress={onPress}
-      style={style}
-      testID={testID}
-    >
+    <Touchable {...frame} aria-expanded={expanded} onPress={onPress}>
       {content}
     </Touchable>
   );
@@ -87,16 +74,16 @@ export function StatementLine(props: Props) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: space.sm,
-    minHeight: 56,
     paddingVertical: space.md,
-    paddingLeft: space.md,
+    paddingLeft: space.sm,
     paddingRight: space.sm,
   },
   nested: { paddingLeft: space.xxl },
   rail: { width: 3, alignSelf: 'stretch', borderRadius: 2 },
-  words: { flex: 1, gap: 2 },
-  level: { minWidth: 34 },
-  arrow: { width: 16 },
+  body: { flex: 1, gap: 3 },
+  heading: { flex: 1, rowGap: 0 },
+  level: { minWidth: 32 },
+  arrow: { width: 16, paddingTop: 3 },
 });

@@ -1,10 +1,14 @@
-import { type ReserveEvent, reserveStatement, type StatementRow } from '@recovery/core';
+import {
+  isStressful,
+  type ReserveEvent,
+  reserveStatement,
+  type StatementRow,
+} from '@recovery/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ListCard } from '@/components/list-card';
 import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import type { ReserveView } from '../use-reserve-view';
 import { dayClock, kinds } from '../words';
 import { eventReason, openingReason, runReason } from './reasons';
@@ -24,11 +28,11 @@ function EventLine({
   nested?: boolean;
 }) {
   const { href, ...words } = eventReason(view, event);
+  const isOrdinary = event.cause === 'stress' && !isStressful(view.score.hours[event.index]!);
   return (
     <StatementLine
       {...words}
-      clock={dayClock(view, event.time)}
-      color={kinds[event.kind].color}
+      color={isOrdinary ? 'textTertiary' : kinds[event.kind].color}
       badge={event.estimated ? estimated : undefined}
       delta={event.delta}
       level={event.level}
@@ -46,8 +50,7 @@ function RunLines({ view, row }: { view: ReserveView; row: StatementRow }) {
     <View>
       <StatementLine
         {...runReason(view, row)}
-        clock={dayClock(view, events[events.length - 1]!.time)}
-        color="textTertiary"
+        color={row.hours === 'stressful' ? 'stress' : 'textTertiary'}
         badge={events.every((event) => event.estimated) ? estimated : undefined}
         delta={row.delta}
         level={row.level}
@@ -68,9 +71,9 @@ export function StatementSection({ view }: { view: ReserveView }) {
   return (
     <Section
       title="Charges and drains"
-      action={<Text variant="label">Change · level</Text>}
-      note="A change too small to move the level is carried into the next row."
+      note="Each row shows its change and the level after it. A change too small to move the level is carried into the next row."
     >
+      <TotalsCard score={score} totals={totals} />
       <ListCard>
         <StatementLine
           title="Opening level"
@@ -94,7 +97,6 @@ export function StatementSection({ view }: { view: ReserveView }) {
           testID="statement-close"
         />
       </ListCard>
-      <TotalsCard score={score} totals={totals} />
     </Section>
   );
 }
