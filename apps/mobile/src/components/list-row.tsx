@@ -4,6 +4,7 @@ import { radius, space, useColors, wash, type ColorRole } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useCramped } from './use-cramped';
 
 export interface ListRowProps {
   title: string;
@@ -24,9 +25,10 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, color, value, trailing, onPress, expanded, danger, testID } =
     props;
+  const cramped = useCramped();
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={danger ? 'danger' : color} />}
+      {icon && !cramped && <IconTile icon={icon} color={danger ? 'danger' : color} />}
       <View style={styles.words}>
         <Text variant="strong" color={danger ? 'danger' : 'text'}>
           {title}

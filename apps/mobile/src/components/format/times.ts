@@ -1,3 +1,5 @@
+import type { Calendar } from '@recovery/core';
+
 const minutesPerDay = 24 * 60;
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -19,3 +21,7 @@ export function formatClockMinute(minute: number): string {
 export function formatClock(instant: number, offsetMinutes: number): string {
   return formatClockMinute(instant / 60_000 + offsetMinutes);
 }
+
+/** The same, on the member's calendar. */
+export const clockAt = (calendar: Calendar, instant: number) =>
+  formatClockMinute(calendar.clockMinute(instant));

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useCramped } from '@/components/use-cramped';
 import { radius, space } from '@/theme';
-import { useCramped } from './use-cramped';
 import { UsualBar, type UsualBarProps } from './usual-bar';
 
 interface Cell {
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.control,
   },
-  name: { flex: 1.2 },
+  name: { flex: 1.1 },
   cell: { flex: 1, textAlign: 'right' },
   figures: { fontVariant: ['tabular-nums'] },
 });

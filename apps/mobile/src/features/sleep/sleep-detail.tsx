@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { HowItsScored } from '@/components/how-its-scored';
 import { TwoColumns } from '@/components/two-columns';
+import { useCramped } from '@/components/use-cramped';
 import { useShownDay } from '@/features/scores/use-shown-day';
 import { useLayout } from '@/theme';
 import { ConsistencySection } from './consistency/consistency-section';
@@ -23,7 +24,8 @@ function ScoredDay({ view, onOpenDay, onCorrect, onScrollTo }: Actions & { view:
   const shown = useShownDay();
   const { twoColumns } = useLayout();
   const debt = useRef<View>(null);
-  const glance = !twoColumns && (
+  const cramped = useCramped();
+  const glance = !twoColumns && !cramped && (
     <DebtGlance debt={view.score.sleepDebtMin} onPress={() => onScrollTo(debt.current)} />
   );
   return (

@@ -1,8 +1,5 @@
 import type { Calendar, SleepSummary } from '@recovery/core';
-import { formatClockMinute, formatDuration } from '@/components/format';
-
-export const clockAt = (calendar: Calendar, instant: number) =>
-  formatClockMinute(calendar.clockMinute(instant));
+import { clockAt, formatDuration } from '@/components/format';
 
 /** "23:04 to 06:52". */
 export const windowOf = (calendar: Calendar, sleep: Pick<SleepSummary, 'bedtime' | 'wake'>) =>

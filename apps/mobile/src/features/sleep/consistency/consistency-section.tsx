@@ -12,8 +12,8 @@ import { formatWindow, RhythmChart } from './rhythm-chart';
 function spreadOf(beds: number[]): string {
   const [earliest, latest] = [Math.min(...beds), Math.max(...beds)].map(formatClockMinute);
   return earliest === latest
-    ? `In bed at ${earliest} each night`
-    : `In bed between ${earliest} and ${latest}`;
+    ? `Bedtime was ${earliest} each night`
+    : `Bedtimes ran from ${earliest} to ${latest}`;
 }
 
 export function ConsistencySection({ view: { days, day, score } }: { view: ScoredView }) {

@@ -2,12 +2,12 @@ import type { ClockWindow, Rhythm } from '@recovery/core';
 import { G, Line, Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
+import { clockTicks } from '@/components/chart/clock-ticks';
 import { linearScale } from '@/components/chart/scale';
 import { formatClockMinute, formatDate, formatLongDate } from '@/components/format';
+import { useCramped } from '@/components/use-cramped';
 import { useColors, wash } from '@/theme';
-import { clockTicks } from '../clock-ticks';
 import { FigureLine } from '../figure-line';
-import { useCramped } from '../use-cramped';
 
 const LABELS_WIDTH = 36;
 const ROW = 28;

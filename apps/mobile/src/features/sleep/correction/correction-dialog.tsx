@@ -8,13 +8,13 @@ import { Dialog } from '@/components/dialog';
 import { ClockField } from '@/components/form/fields';
 import { DiscardDialog } from '@/components/form/leave-guard';
 import { useSchemaForm } from '@/components/form/use-schema-form';
+import { clockAt } from '@/components/format';
 import { Row } from '@/components/row';
 import { SaveFailure } from '@/components/save-failure';
 import { Text } from '@/components/text';
 import { useCorrectNight } from '@/features/scores/use-corrections';
 import { useNow } from '@/platform/clock';
 import type { ScoredView } from '../use-sleep-view';
-import { clockAt } from '../words';
 import { correctionSchema } from './correction-schema';
 import { OfferChoice } from './offer-choice';
 

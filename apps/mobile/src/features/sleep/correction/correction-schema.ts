@@ -8,9 +8,8 @@ import {
 } from '@recovery/core';
 import * as z from 'zod/mini';
 import { clockInput } from '@/components/form/inputs';
-import { formatDuration } from '@/components/format';
+import { clockAt, formatDuration } from '@/components/format';
 import type { ScoredView } from '../use-sleep-view';
-import { clockAt } from '../words';
 
 type Problem = NonNullable<PlacedNight['problem']>;
 

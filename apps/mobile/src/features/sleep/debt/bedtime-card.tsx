@@ -2,13 +2,12 @@ import { nextBedtime, slippingUsual, type UsualNight } from '@recovery/core';
 import { Card } from '@/components/card';
 import { Column } from '@/components/column';
 import { Figure } from '@/components/figure';
-import { formatDuration } from '@/components/format';
+import { clockAt, formatDuration } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useNow } from '@/platform/clock';
 import type { ScoredView } from '../use-sleep-view';
-import { clockAt } from '../words';
 
 const isDaytime = (clockMinute: number) => clockMinute >= 5 * 60 && clockMinute < 18 * 60;
 

@@ -17,7 +17,7 @@ export function DebtGlance({ debt, onPress }: { debt: number; onPress: () => voi
     >
       <Row gap="xs" spread>
         <Text variant="label">Debt</Text>
-        <Icon name="arrow-down" size={13} />
+        <Icon name="chevron-forward" size={13} />
       </Row>
       <Text variant="figure">{formatDuration(debt)}</Text>
     </Touchable>

@@ -1,5 +1,5 @@
 import { debtAfterNaps, type DebtNight, slippingUsual } from '@recovery/core';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
@@ -28,7 +28,7 @@ function SlipNotice({ view }: { view: ScoredView }) {
     <Notice
       icon="trending-down"
       title={`Your usual has slipped by ${formatDuration(slip.earlier - slip.current)}`}
-      message={`It was ${earlier} 30 days before and is now ${current}, which hides debt. Against ${earlier}, your debt is ${formatDuration(slip.debt)}.`}
+      message={`In 30 days it has gone from ${earlier} to ${current}, which hides debt. Against ${earlier}, your debt is ${formatDuration(slip.debt)}.`}
       testID="slipping-usual"
     />
   );
@@ -52,7 +52,7 @@ export function DebtSection({ view, first, onOpen }: Props) {
     <Section title="Seven-night debt" testID="debt">
       <Card>
         <Row wrap spread align="flex-end">
-          <View>
+          <View style={styles.total}>
             <Figure variant="large" value={total} testID="debt-total" />
             <Text variant="caption">{weekInWords(week)}</Text>
           </View>
@@ -74,3 +74,5 @@ export function DebtSection({ view, first, onOpen }: Props) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ total: { flexShrink: 1 } });

@@ -1,68 +1,95 @@
 import type { DebtOutlook } from '@recovery/core';
-import { G, Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { formatDate, formatDuration, formatLongDate } from '@/components/format';
+import { useCramped } from '@/components/use-cramped';
 import { useColors } from '@/theme';
 import { FigureLine } from '../figure-line';
-import { useCramped } from '../use-cramped';
 
-const TOP = 18;
-const FLOOR = 108;
-const HEIGHT = FLOOR + 36;
-/** A debt under an hour is not stretched to look large. */
-const LEAST_SCALE = 60;
-const LETTER_WIDTH = 6.4;
+const LINE = 13;
+const TALLEST = 88;
+const LEAST_HEIGHT = 3;
+const AXIS_HEIGHT = 36;
+/** A narrower column has its hours over its minutes. */
+const ONE_LINE_WIDTH = 52;
+
+interface ColumnProps {
+  date: string;
+  debt: number;
+  clears: boolean;
+  height: number;
+  floor: number;
+  left: number;
+  width: number;
+}
+
+function DayColumn({ date, debt, clears, height, floor, left, width }: ColumnProps) {
+  const colors = useColors();
+  const middle = left + width / 2;
+  const bar = Math.min(32, width - 12);
+  const label = clears ? 'Clear' : formatDuration(debt);
+  const lines = width < ONE_LINE_WIDTH ? label.split(' ').reverse() : [label];
+  const empty = clears ? 'accent' : 'divider';
+  return (
+    <>
+      <Rect
+        x={middle - bar / 2}
+        y={floor - height}
+        width={bar}
+        height={height}
+        rx={Math.min(5, height / 2)}
+        fill={colors[debt > 0 ? 'sleep' : empty]}
+      />
+      {lines.map((line, above) => (
+        <ChartLabel
+          key={line}
+          x={middle}
+          y={floor - height - 6 - above * LINE}
+          color={clears ? 'accent' : 'text'}
+        >
+          {line}
+        </ChartLabel>
+      ))}
+      <ChartLabel x={middle} y={floor + 17} color="textSecondary">
+        {formatDate(date, 'EEE')}
+      </ChartLabel>
+      <ChartLabel x={middle} y={floor + 32}>
+        {formatDate(date, 'd')}
+      </ChartLabel>
+    </>
+  );
+}
 
 /** The debt on each of the coming seven days. Large text gets it as a list. */
 export function OutlookChart({ outlook: { days, clearsOn } }: { outlook: DebtOutlook }) {
-  const colors = useColors();
   if (useCramped()) {
     return days.map(({ date, debt }) => (
       <FigureLine key={date} name={formatDate(date, 'EEE d')} figure={formatDuration(debt)} />
     ));
   }
 
-  const scale = Math.max(LEAST_SCALE, ...days.map(({ debt }) => debt));
+  const highest = Math.max(...days.map(({ debt }) => debt));
+  // A minute is at most a point high, so that a small debt looks small.
+  const heightOf = (debt: number) => Math.max(LEAST_HEIGHT, debt * Math.min(1, TALLEST / highest));
+  const floor = heightOf(highest) + 6 + (highest > 60 ? 2 : 1) * LINE;
   const summary = days
     .map(({ date, debt }) => `${formatLongDate(date)} ${formatDuration(debt)}`)
     .join(', ');
   return (
-    <ChartFrame height={HEIGHT} summary={`Debt ahead: ${summary}`} testID="outlook-chart">
-      {(width) => {
-        const slot = width / days.length;
-        const bar = Math.min(32, slot - 12);
-        const tight = formatDuration(scale).length * LETTER_WIDTH > slot + 4;
-        return days.map(({ date, debt }, index) => {
-          const middle = (index + 0.5) * slot;
-          const height = Math.max(3, ((FLOOR - TOP) * debt) / scale);
-          const clears = date === clearsOn;
-          const label = tight
-            ? formatDuration(debt).replace(/ (\d+)m/, '$1')
-            : formatDuration(debt);
-          return (
-            <G key={date}>
-              <Rect
-                x={middle - bar / 2}
-                y={FLOOR - height}
-                width={bar}
-                height={height}
-                rx={Math.min(5, height / 2)}
-                fill={colors[debt > 0 ? 'sleep' : clears ? 'accent' : 'divider']}
-              />
-              <ChartLabel x={middle} y={FLOOR - height - 6} color={clears ? 'accent' : 'text'}>
-                {clears ? 'Clear' : label}
-              </ChartLabel>
-              <ChartLabel x={middle} y={FLOOR + 17} color="textSecondary">
-                {formatDate(date, 'EEE')}
-              </ChartLabel>
-              <ChartLabel x={middle} y={FLOOR + 32}>
-                {formatDate(date, 'd')}
-              </ChartLabel>
-            </G>
-          );
-        });
-      }}
+    <ChartFrame height={floor + AXIS_HEIGHT} summary={`Debt ahead: ${summary}`}>
+      {(width) =>
+        days.map(({ date, debt }, index) => (
+          <DayColumn
+            key={date}
+            {...{ date, debt, floor }}
+            clears={date === clearsOn}
+            height={heightOf(debt)}
+            left={(index * width) / days.length}
+            width={width / days.length}
+          />
+        ))
+      }
     </ChartFrame>
   );
 }

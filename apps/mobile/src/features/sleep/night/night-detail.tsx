@@ -33,12 +33,12 @@ export function NightDetail({ view, aside, onCorrect }: Props) {
         <>
           <NightStats view={view} night={night} />
           <NightChart night={night} packs={packs} calendar={calendar} />
-          <StagesSection view={view} night={night} />
         </>
       )}
+      <ScoreChanges date={date} figure="sleep" />
+      {slept && <StagesSection view={view} night={night} />}
       <NapsSection view={view} />
       {slept && <SourceSection score={score} night={night} onCorrect={onCorrect} />}
-      <ScoreChanges date={date} figure="sleep" />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { type Calendar, MINUTE, type Night } from '@recovery/core';
-import { formatDuration } from '@/components/format';
-import { clockAt, windowOf } from '../words';
+import { clockAt, formatDuration } from '@/components/format';
+import { windowOf } from '../words';
 import type { NightPulse } from './night-pulse';
 import { stageLooks } from './stages';
 

@@ -2,19 +2,20 @@ import { CALIBRATION_DAYS, type DayScore, type Night, usualNight } from '@recove
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
-import { formatClockMinute, formatDuration, noValue } from '@/components/format';
+import { clockAt, formatClockMinute, formatDuration, noValue } from '@/components/format';
 import { Hero } from '@/components/hero';
 import { Row } from '@/components/row';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
 import type { ScoredView } from '../use-sleep-view';
-import { clockAt, percent } from '../words';
+import { percent } from '../words';
 
 function againstUsual({ usualSleepMin, inputs, correction }: DayScore, asleep: number): string {
   if (usualSleepMin === null) return 'Your usual starts with your first night';
   if (inputs.sleep?.validDays === 1 && correction?.kind !== 'awake') {
     return 'Your usual starts with this night';
   }
+  if (asleep === 0) return `Your usual is ${formatDuration(usualSleepMin)}`;
   const usual = `your usual ${formatDuration(usualSleepMin)}`;
   const difference = asleep - usualSleepMin;
   if (difference === 0) return `The same as ${usual}`;
@@ -34,23 +35,21 @@ export function NightHero({ score, night, aside }: HeroProps) {
   return (
     <Column gap="sm">
       <Column gap="xs">
-        <Row spread wrap>
-          <Hero
-            label="Time asleep"
-            color="sleep"
-            value={formatDuration(night.asleep)}
-            testID="time-asleep"
-          />
+        <Row>
+          <Column fill>
+            <Hero
+              label="Time asleep"
+              color="sleep"
+              value={formatDuration(night.asleep)}
+              testID="time-asleep"
+            />
+          </Column>
           {aside}
         </Row>
         <Text color="textSecondary">{againstUsual(score, night.asleep)}</Text>
       </Column>
-      {(estimated || calibrating) && (
-        <Row wrap>
-          {estimated && <Badge label="Estimated from time in bed" />}
-          {calibrating && <Badge label={`Calibrating ${nights}/${CALIBRATION_DAYS} nights`} />}
-        </Row>
-      )}
+      {estimated && <Badge label="Estimated from time in bed" />}
+      {calibrating && <Badge label={`Calibrating ${nights}/${CALIBRATION_DAYS} nights`} />}
     </Column>
   );
 }
