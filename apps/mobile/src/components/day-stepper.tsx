@@ -10,7 +10,6 @@ import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
 import { Touchable } from './touchable';
-import { useCramped } from './use-cramped';
 
 interface Props extends DayChoice {
   today: string;
@@ -22,7 +21,6 @@ interface Props extends DayChoice {
 export function DayStepper({ today, compact, ...choice }: Props) {
   const { date, first, last, onChange } = choice;
   const colors = useColors();
-  const cramped = useCramped();
   const [picking, setPicking] = useState(false);
   const label = formatRelativeDate(date, today);
 
