@@ -42,7 +42,9 @@ test('Acceptance 4: each input lists today, usual and deviation, and "How it\'s 
   await expectAccessible(page);
 
   await openSheet(page);
-  await expect(sheet(page)).toContainText('62 ms is 2.02 steps of 5.9 ms above your usual 50 ms');
+  await expect(sheet(page)).toContainText(
+    '62 ms against your usual 50 ms is 2.02 swings of 5.9 ms: +24 points.',
+  );
   await expectAccessible(page);
   await screenshots(page, 'recovery-sheet');
   await page.keyboard.press('Escape');
@@ -149,6 +151,9 @@ test('stress is the mean of the hours that the keyboard reads from its chart', a
   await expect(shown(page, 'stress-score')).toHaveText(`${mean} of 100`);
   await openSheet(page);
   await expect(sheet(page)).toContainText(`The average of ${hours.length} hours is ${mean}.`);
+
+  await page.goto('/score/stress?hour=10');
+  await expect(page.getByTestId('stress-readout')).toHaveText(/^10:00 · stress/);
 });
 
 test('a detail without data, or of no known score, says so', async ({ app, page }) => {

@@ -1,3 +1,4 @@
+import { join, startTrial } from './support/gates';
 import { importHealth } from './support/import-health';
 import { expectAccessible, screenshots } from './support/looks';
 import { members } from './support/members';
@@ -32,6 +33,20 @@ test('Acceptance 3: high HRV and low resting heart rate give a recovery of 67 or
   );
   await expect(page.getByText('Calibrating')).toHaveCount(0);
   await screenshots(page, 'today-high');
+});
+
+test('Acceptance 5: without health access, Today is empty with a Grant access banner', async ({
+  app,
+  page,
+}) => {
+  await app.install();
+  await join(page);
+  await startTrial(page);
+  await expect(page.getByText('No health data yet')).toBeVisible();
+  await expect(page.getByTestId('recovery-card')).toHaveCount(0);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Grant access' }).click();
+  await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
 });
 
 test('a low recovery lowers the target and says why', async ({ app, page }) => {

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, useColors } from '@/theme';
 import { Button } from './button';
 import { Column } from './column';
 import { Sheet } from './sheet';
@@ -16,6 +18,7 @@ const title = "How it's scored";
 
 /** The button and the sheet that it opens. */
 export function HowItsScored({ steps }: { steps: readonly ScoringStep[] }) {
+  const colors = useColors();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -28,11 +31,13 @@ export function HowItsScored({ steps }: { steps: readonly ScoringStep[] }) {
       <Sheet open={open} title={title} onClose={() => setOpen(false)}>
         {steps.map((step) => (
           <Column key={step.title} gap="xs">
-            <Text variant="label" color="accent" heading={3}>
+            <Text variant="heading" heading={3}>
               {step.title}
             </Text>
             <Text color="textSecondary">{step.text}</Text>
-            {step.yours ? <Text variant="strong">{step.yours}</Text> : null}
+            {step.yours ? (
+              <Text style={[styles.yours, { backgroundColor: colors.control }]}>{step.yours}</Text>
+            ) : null}
           </Column>
         ))}
         <Text variant="caption" color="textTertiary">
@@ -43,3 +48,12 @@ export function HowItsScored({ steps }: { steps: readonly ScoringStep[] }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  yours: {
+    marginTop: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+});

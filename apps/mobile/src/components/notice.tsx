@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useColors, wash } from '@/theme';
+import { flexible, radius, space, useColors, useLayout, wash } from '@/theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Row } from './row';
@@ -23,6 +23,7 @@ interface Props {
 /** A banner in the flow of a screen. An error is announced at once. */
 export function Notice({ message, title, tone = 'info', icon, action, testID }: Props) {
   const colors = useColors();
+  const { textScale } = useLayout();
   const isError = tone === 'error';
   return (
     <Row
@@ -31,7 +32,7 @@ export function Notice({ message, title, tone = 'info', icon, action, testID }: 
       testID={testID}
       style={[styles.notice, { backgroundColor: isError ? wash(colors.danger) : colors.control }]}
     >
-      <Row align="flex-start" style={styles.message}>
+      <Row align="flex-start" style={[flexible(170 * textScale), styles.message]}>
         <Icon name={icon ?? icons[tone]} size={18} color={isError ? 'danger' : 'textSecondary'} />
         <View style={styles.words}>
           {title ? <Text variant="captionStrong">{title}</Text> : null}
@@ -47,7 +48,7 @@ export function Notice({ message, title, tone = 'info', icon, action, testID }: 
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control, paddingHorizontal: space.md, rowGap: 0 },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: space.md },
+  message: { paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
   action: { marginLeft: 'auto', marginRight: -space.xs },
 });

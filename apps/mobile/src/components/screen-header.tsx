@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { flexible, space, useLayout } from '@/theme';
 import { goBack } from './go-back';
 import { IconButton } from './icon-button';
 import { Row } from './row';
@@ -16,14 +16,15 @@ export interface HeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, action, back }: HeaderProps) {
+  const { textScale } = useLayout();
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row wrap gap="xs" style={styles.header}>
       {back && (
         <View style={styles.back}>
           <IconButton icon="arrow-back" label="Back" onPress={back === true ? goBack : back} />
         </View>
       )}
-      <View style={styles.titles}>
+      <View style={flexible(110 * textScale)}>
         <Text variant="title" heading={1}>
           {title}
         </Text>
@@ -37,6 +38,6 @@ export function ScreenHeader({ title, subtitle, action, back }: HeaderProps) {
 const styles = StyleSheet.create({
   header: { minHeight: 64, paddingVertical: space.sm },
   back: { marginLeft: -space.md },
-  titles: { flex: 1 },
-  action: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm, maxWidth: '60%' },
+
+  action: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
 });

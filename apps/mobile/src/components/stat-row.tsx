@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { flexible, useLayout } from '@/theme';
 import { Figure } from './figure';
 import { Row } from './row';
 import { Text } from './text';
@@ -17,10 +18,11 @@ interface Stat {
 
 /** Two or three figures under their labels. They wrap when the text is large. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
+  const { textScale } = useLayout();
   return (
     <Row wrap gap="md" align="flex-start">
       {stats.map(({ label, note, after, ...figure }) => (
-        <View key={label} style={styles.stat}>
+        <View key={label} style={[flexible(88 * textScale), styles.stat]}>
           <Text variant="label">{label}</Text>
           <Row wrap gap="xs">
             <Figure {...figure} />
@@ -33,4 +35,4 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, flexBasis: 88, gap: 2 } });
+const styles = StyleSheet.create({ stat: { gap: 2 } });

@@ -1,8 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { breakpoints } from './metrics';
 
-/** `wide` windows have a side rail and dialogs in place of the tab bar and sheets. */
-export function useLayout(): { wide: boolean; twoColumns: boolean } {
-  const { width } = useWindowDimensions();
-  return { wide: width >= breakpoints.rail, twoColumns: width >= breakpoints.columns };
+export function useLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  return {
+    /** A side rail and dialogs stand in for the tab bar and sheets. */
+    wide: width >= breakpoints.rail,
+    twoColumns: width >= breakpoints.columns,
+    /** The member's text size, by which any width that is meant to hold text must grow. */
+    textScale: fontScale,
+  };
 }

@@ -9,6 +9,8 @@ export interface DetailProps {
   digests: readonly DayDigest[];
   calendar: Calendar;
   now: number;
+  /** The place in the day's hours that a link points at. */
+  linkedHour?: number;
 }
 
 export const isUnderWay = (score: DayScore, now: number) => now < score.end;

@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import type { ColorRole } from '@/theme';
 import { DeviationArrow } from './deviation-arrow';
 import { deviationOf, statusWords, type Measure } from './input-words';
+import type { Missing } from './missing-words';
 import { RangeChart } from './range-chart';
 
 interface Props {
@@ -52,11 +53,7 @@ export function InputCard({ measure, reading, dayLabel, notes, color = 'text', c
   );
 }
 
-export function MissingInputCard({
-  title,
-  reason,
-  advice,
-}: Record<'title' | 'reason' | 'advice', string>) {
+export function MissingInputCard({ title, reason, advice }: Missing & { title: string }) {
   return (
     <Card aria-label={title}>
       <CardTitle title={title} status={reason} />

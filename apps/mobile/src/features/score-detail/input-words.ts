@@ -53,8 +53,8 @@ export const statusWords = { usual: 'Usual', above: 'Above usual', below: 'Below
 const windowWords: Record<Comparison['window'], string> = {
   overnight: 'overnight',
   allDay: 'over the 24 hours to this morning',
-  reported: 'its figure for the day',
-  previousDay: 'the day before, as its figure for the day keeps changing',
+  reported: 'its own daily figure',
+  previousDay: 'its figure for the day before, as it rewrites the current one all day',
   measured: 'time asleep',
   estimated: 'estimated from time in bed',
   lastThreeDays: 'The average load of the three days before',
@@ -81,38 +81,7 @@ export function inputNotes(
 }
 
 export const floorNote = (measure: Measure, mad: number) =>
-  `Your values barely vary, so a floor of ${withUnit(measure, mad)} stands in for their variation and keeps small changes small.`;
-
-/** Why a recovery input has no value. `seenLately` is whether it had one in the last 30 days. */
-export function missingInput(score: DayScore, input: RecoveryInput, seenLately: boolean) {
-  if (input === 'load') {
-    return {
-      reason: 'No recent load',
-      advice: 'None of the three days before had a workout or enough heart rate.',
-    };
-  }
-  if (input === 'sleep') {
-    const ignored = score.correction?.kind === 'ignore';
-    return ignored
-      ? { reason: 'Night ignored', advice: 'You chose to leave this night out.' }
-      : {
-          reason: 'No night recorded',
-          advice: 'Wear your watch to bed, or track sleep with your phone.',
-        };
-  }
-  return missingReading(measures[input].name, score.hasWatch, seenLately);
-}
-
-export function missingReading(name: string, hasWatch: boolean, seenLately: boolean) {
-  if (seenLately)
-    return { reason: 'No reading', advice: `Your watch recorded no ${name} in time for this day.` };
-  if (!hasWatch)
-    return { reason: 'Needs a watch', advice: `A phone alone does not measure ${name}.` };
-  return {
-    reason: 'Not shared by your watch',
-    advice: `Your watch shares heart rate but not ${name}. Check what its app may write to your health store.`,
-  };
-}
+  `Your values barely vary, so a floor of ${withUnit(measure, mad)} is used to keep small changes small.`;
 
 /** "+14 points". */
 export const pointsText = (points: number) =>

@@ -29,12 +29,17 @@ const details: Detail[] = [
   { kind: 'stress', title: 'Stress', Body: StressDetail },
 ];
 
-export function ScoreDetailScreen({ kind, date }: { kind: string; date?: string }) {
-  const detail = details.find((each) => each.kind === kind);
-  return detail ? <DetailScreen {...detail} date={date} /> : <NotFoundScreen />;
+interface Link {
+  date?: string;
+  hour?: string;
 }
 
-function DetailScreen({ title, Body, date }: Detail & { date?: string }) {
+export function ScoreDetailScreen({ kind, ...link }: Link & { kind: string }) {
+  const detail = details.find((each) => each.kind === kind);
+  return detail ? <DetailScreen {...detail} {...link} /> : <NotFoundScreen />;
+}
+
+function DetailScreen({ title, Body, date, hour }: Detail & Link) {
   const day = useViewedDay(date);
   const query = useDayWithHistory(day.date);
   const calendar = useCalendar();
@@ -45,7 +50,14 @@ function DetailScreen({ title, Body, date }: Detail & { date?: string }) {
       <DayStepper {...day} />
       <ShownDayNotice date={day.date} />
       <QueryState query={query} empty={<EmptyDay />}>
-        {(data) => <Body {...data} calendar={calendar} now={now} />}
+        {(data) => (
+          <Body
+            {...data}
+            calendar={calendar}
+            now={now}
+            linkedHour={hour ? Number(hour) : undefined}
+          />
+        )}
       </QueryState>
     </Screen>
   );

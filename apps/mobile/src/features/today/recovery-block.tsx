@@ -5,6 +5,7 @@ import { StatRow } from '@/components/stat-row';
 import { Touchable } from '@/components/touchable';
 import { DeviationArrow } from '@/features/score-detail/deviation-arrow';
 import { deviationOf, measures, type Measure } from '@/features/score-detail/input-words';
+import { showsWatch } from '@/features/score-detail/missing-words';
 import { RecoverySummary } from '@/features/score-detail/recovery/recovery-summary';
 import { radius, space } from '@/theme';
 import { CardLabel } from './card-label';
@@ -21,7 +22,7 @@ export function RecoveryBlock({ score }: { score: DayScore }) {
   const stats = shownInputs.map(([input, label]) => {
     const comparison = score.inputs[input];
     if (!comparison) {
-      const needsWatch = input !== 'load' && !score.hasWatch;
+      const needsWatch = input !== 'load' && score.hasRecords && !showsWatch([score]);
       return { label, value: noValue, note: needsWatch ? 'Needs a watch' : 'Not recorded' };
     }
     const measure: Measure = measures[input];

@@ -1,33 +1,30 @@
 import { sum, type DayScore } from '@recovery/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/card';
+
 import { Figure } from '@/components/figure';
 import { formatSigned, noValue } from '@/components/format';
 import { Text } from '@/components/text';
 import { useColors, wash } from '@/theme';
-import { CardLabel } from './card-label';
-import { openDetail } from './open-detail';
-import { tile } from './tile';
+import { ScoreCard } from './score-card';
 
 export function ReserveCard({ score }: { score: DayScore }) {
-  const { reserve, reserveEvents } = score;
+  const { reserve, reserveOpen, reserveRestarted, reserveEvents } = score;
   const deltas = reserveEvents.map(({ delta }) => delta);
   const charged = formatSigned(sum(deltas.filter((delta) => delta > 0)));
   const drained = formatSigned(sum(deltas.filter((delta) => delta < 0)));
+  const lines = [`${charged} charged`, `${drained} drained`];
+  if (reserveRestarted) lines.unshift(`Restarted at ${reserveOpen}`);
   return (
-    <Card testID="reserve-card" onPress={() => openDetail('/reserve', score.date)} style={tile}>
-      <CardLabel title="Reserve" color="reserve" />
+    <ScoreCard kind="reserve" date={score.date} half>
       {reserve === null ? (
         <Figure variant="large" color="textTertiary" value={noValue} />
       ) : (
         <Figure variant="large" value={reserve} unit="of 100" testID="reserve-level" />
       )}
       <Gauge level={reserve ?? 0} />
-      <Text variant="caption">
-        {reserve === null ? 'Nothing recorded' : `${charged} charged\n${drained} drained`}
-      </Text>
-    </Card>
+      <Text variant="caption">{reserve === null ? 'Nothing recorded' : lines.join('\n')}</Text>
+    </ScoreCard>
   );
 }
 

@@ -1,11 +1,9 @@
 import type { DayScore, Night } from '@recovery/core';
-import { Card } from '@/components/card';
+
 import { StackedBar } from '@/components/chart/stacked-bar';
 import { formatDuration, noValue } from '@/components/format';
 import { Text } from '@/components/text';
-import { CardLabel } from './card-label';
-import { openDetail } from './open-detail';
-import { tile } from './tile';
+import { ScoreCard } from './score-card';
 
 function againstUsual({ sleep, usualSleepMin, correction }: DayScore): string {
   if (!sleep) return correction?.kind === 'ignore' ? 'Night ignored' : 'No night recorded';
@@ -43,13 +41,12 @@ export function SleepCard({ score }: { score: DayScore }) {
   if (debtNights.some(({ asleep }) => asleep !== null))
     lines.push(sleepDebtMin > 0 ? `Debt ${formatDuration(sleepDebtMin)}` : 'No debt');
   return (
-    <Card testID="sleep-card" onPress={() => openDetail('/sleep', score.date)} style={tile}>
-      <CardLabel title="Sleep" color="sleep" />
+    <ScoreCard kind="sleep" date={score.date} half>
       <Text variant="large" color={sleep ? 'text' : 'textTertiary'} testID="sleep-duration">
         {sleep ? formatDuration(sleep.asleep) : noValue}
       </Text>
       <StagesBar night={sleep} />
       <Text variant="caption">{lines.join('\n')}</Text>
-    </Card>
+    </ScoreCard>
   );
 }

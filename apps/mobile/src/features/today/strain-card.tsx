@@ -1,6 +1,6 @@
 import type { DayScore } from '@recovery/core';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/card';
+
 import { Column } from '@/components/column';
 import { capitalise, formatDuration } from '@/components/format';
 import { Text } from '@/components/text';
@@ -10,8 +10,7 @@ import { targetAdvice, targetOutcome } from '@/features/score-detail/strain/targ
 import { useDayHistory } from '@/features/score-detail/use-day-history';
 import { useNow } from '@/platform/clock';
 import { space } from '@/theme';
-import { CardLabel } from './card-label';
-import { openDetail } from './open-detail';
+import { ScoreCard } from './score-card';
 
 export function StrainCard({ score }: { score: DayScore }) {
   const now = useNow();
@@ -19,23 +18,18 @@ export function StrainCard({ score }: { score: DayScore }) {
     ({ activity, minutes }) => `${capitalise(activity)} ${formatDuration(minutes)}`,
   );
   return (
-    <Card
-      testID="strain-card"
-      onPress={() => openDetail('/score/strain', score.date)}
-      style={styles.card}
+    <ScoreCard
+      kind="strain"
+      date={score.date}
+      note={score.strainCalibrating ? 'Calibrating' : undefined}
     >
-      <CardLabel
-        title="Strain"
-        color="strain"
-        note={score.strainCalibrating ? 'Still on a fixed scale' : undefined}
-      />
       <StrainGauge score={score} size="large" />
       {isUnderWay(score, now) ? (
         <Plan score={score} now={now} />
       ) : (
         <Advice headline={targetOutcome(score)} detail={workouts.join(' · ')} />
       )}
-    </Card>
+    </ScoreCard>
   );
 }
 
@@ -58,6 +52,5 @@ function Advice({ headline, detail }: { headline: string; detail?: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
   advice: { gap: 2, marginTop: space.xs },
 });

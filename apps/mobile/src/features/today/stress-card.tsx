@@ -1,28 +1,23 @@
 import type { Calendar, DayScore } from '@recovery/core';
-import { StyleSheet } from 'react-native';
-import { Card } from '@/components/card';
+
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { missingStress } from '@/features/score-detail/missing-words';
 import { StressChart } from '@/features/score-detail/stress/stress-chart';
-import { againstUsualStress, missingStress } from '@/features/score-detail/stress/stress-words';
-import { space, useLayout } from '@/theme';
-import { CardLabel } from './card-label';
-import { openDetail } from './open-detail';
+import { againstUsualStress } from '@/features/score-detail/stress/stress-words';
+import { useLayout } from '@/theme';
+import { ScoreCard } from './score-card';
 
 export function StressCard({ score, calendar }: { score: DayScore; calendar: Calendar }) {
   const { stress } = score;
+  const missing = missingStress(score);
   const { twoColumns } = useLayout();
   return (
-    <Card
-      testID="stress-card"
-      onPress={() => openDetail('/score/stress', score.date)}
-      style={styles.card}
-    >
-      <CardLabel title="Stress" color="stress" />
+    <ScoreCard kind="stress" date={score.date}>
       {stress === null ? (
         <>
-          <Text variant="strong">{missingStress(score).reason}</Text>
-          <Text variant="caption">{missingStress(score).advice}</Text>
+          <Text variant="strong">{missing.reason}</Text>
+          <Text variant="caption">{missing.advice}</Text>
         </>
       ) : (
         <>
@@ -35,8 +30,6 @@ export function StressCard({ score, calendar }: { score: DayScore; calendar: Cal
           <StressChart score={score} calendar={calendar} height={twoColumns ? 140 : 84} />
         </>
       )}
-    </Card>
+    </ScoreCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: space.sm } });

@@ -3,7 +3,8 @@ import { Section } from '@/components/section';
 import { TwoColumns } from '@/components/two-columns';
 import { dayLabelOf, type DetailProps } from '../detail-props';
 import { InputCard, MissingInputCard } from '../input-card';
-import { inputNotes, measures, missingInput, recoveryInputs } from '../input-words';
+import { inputNotes, measures, recoveryInputs } from '../input-words';
+import { missingInput } from '../missing-words';
 import { ScoreChanges } from '../score-changes';
 import { PartsCard } from './parts-card';
 import { recoverySteps } from './recovery-steps';
@@ -13,12 +14,11 @@ export function RecoveryDetail({ score, earlier, now }: DetailProps) {
   const cards = recoveryInputs.map((input) => {
     const comparison = score.inputs[input];
     if (!comparison) {
-      const seenLately = earlier.some((day) => day.inputs[input]);
       return (
         <MissingInputCard
           key={input}
           title={measures[input].title}
-          {...missingInput(score, input, seenLately)}
+          {...missingInput(input, score, earlier)}
         />
       );
     }

@@ -17,7 +17,7 @@ function inputStep(score: DayScore, input: RecoveryInput): ScoringStep {
   const measure = measures[input];
   const weight = RECOVERY_WEIGHTS[input];
   const [good, bad] = weight > 0 ? ['above', 'below'] : ['below', 'above'];
-  const text = `Each step ${good} your usual adds ${Math.abs(weight)} points, and each step ${bad} takes as many away.`;
+  const text = `Each swing ${good} your usual adds ${Math.abs(weight)} points, and each swing ${bad} takes as many away.`;
   const comparison = score.inputs[input];
   const part = score.recoveryParts.find((each) => each.input === input);
   if (!comparison || !part)
@@ -25,11 +25,11 @@ function inputStep(score: DayScore, input: RecoveryInput): ScoringStep {
 
   const { today, usual, spread, z } = comparison;
   const say = (value: number) => withUnit(measure, value);
-  const steps = `${formatNumber(Math.abs(z), 2)} steps of ${say(spread)} ${z > 0 ? 'above' : 'below'}`;
+  const swings = `${formatNumber(Math.abs(z), 2)} swings of ${say(spread)}`;
   return {
     title: measure.title,
     text,
-    yours: `${say(today)} is ${z === 0 ? 'exactly' : steps} your usual ${say(usual)}: ${pointsText(part.points)}.`,
+    yours: `${say(today)} against your usual ${say(usual)}${z === 0 ? '' : ` is ${swings}`}: ${pointsText(part.points)}.`,
   };
 }
 
@@ -55,7 +55,7 @@ export function recoverySteps(score: DayScore): ScoringStep[] {
   return [
     {
       title: 'Your usual',
-      text: `Each input is compared with its median over your last ${BASELINE_DAYS} days, never with other people. The distance is counted in steps, each the size of your own day-to-day variation. A baseline needs ${CALIBRATION_DAYS} days, and different devices are never mixed.`,
+      text: `Each input is compared with its median over your last ${BASELINE_DAYS} days, never with other people. The distance is counted in swings: a swing is how much that input typically varies for you. A baseline needs ${CALIBRATION_DAYS} days, and different devices are never mixed.`,
       yours:
         score.recovery === null
           ? undefined

@@ -1,21 +1,25 @@
 import type { DayScore } from '@recovery/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { useNow } from '@/platform/clock';
+import { flexible, useLayout } from '@/theme';
 import { RecoveryRing } from './recovery-ring';
 import { calibratingLabel, recoveryReason, recoveryVerdict } from './recovery-words';
 
 /** The ring, with what it means and why. */
 export function RecoverySummary({ score, label }: { score: DayScore; label?: ReactNode }) {
+  const now = useNow();
+  const { textScale } = useLayout();
   return (
     <Row wrap gap="xl">
       <RecoveryRing score={score} />
-      <Column gap="xs" style={styles.words}>
+      <Column gap="xs" style={flexible(130 * textScale)}>
         {label}
-        <Text variant="figure">{recoveryVerdict(score)}</Text>
+        <Text variant="figure">{recoveryVerdict(score, now)}</Text>
         {score.calibrating && score.recovery !== null && (
           <Badge label={calibratingLabel(score.validDays)} />
         )}
@@ -24,5 +28,3 @@ export function RecoverySummary({ score, label }: { score: DayScore; label?: Rea
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

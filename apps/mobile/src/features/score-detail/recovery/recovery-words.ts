@@ -1,24 +1,41 @@
 import { CALIBRATION_DAYS, recoveryBand, type DayScore, type RecoveryBand } from '@recovery/core';
 import { formatList } from '@/components/format';
 
+import { isUnderWay } from '../detail-props';
 import { measures, recoveryInputs } from '../input-words';
 
 export const bands = {
-  high: { word: 'High', verdict: 'Ready for more', color: 'recoveryHigh', ring: 'ringHigh' },
+  high: {
+    word: 'High',
+    advice: 'Ready for more',
+    state: 'Well recovered',
+    color: 'recoveryHigh',
+    ring: 'ringHigh',
+  },
   moderate: {
     word: 'Moderate',
-    verdict: 'Keep it steady',
+    advice: 'Keep it steady',
+    state: 'Fairly recovered',
     color: 'recoveryModerate',
     ring: 'ringModerate',
   },
-  low: { word: 'Low', verdict: 'Take it easy', color: 'recoveryLow', ring: 'ringLow' },
+  low: {
+    word: 'Low',
+    advice: 'Take it easy',
+    state: 'Still recovering',
+    color: 'recoveryLow',
+    ring: 'ringLow',
+  },
 } as const satisfies Record<RecoveryBand, object>;
 
 export const calibratingLabel = (days: number) => `Calibrating ${days}/${CALIBRATION_DAYS} days`;
 
-export function recoveryVerdict({ recovery, calibrating }: DayScore): string {
+/** Advice while the day is under way, and afterwards a description. */
+export function recoveryVerdict(score: DayScore, now: number): string {
+  const { recovery, calibrating } = score;
   if (recovery === null) return 'No recovery score';
-  return calibrating ? 'Learning your usual' : bands[recoveryBand(recovery)].verdict;
+  if (calibrating) return 'Learning your usual';
+  return bands[recoveryBand(recovery)][isUnderWay(score, now) ? 'advice' : 'state'];
 }
 
 /** Smaller parts than this are not worth a mention. */
@@ -38,14 +55,16 @@ function mainReason({ recoveryParts, inputs }: DayScore): string {
     .sort((a, b) => Math.abs(b.points) - Math.abs(a.points))
     .flatMap(({ input, points }) => {
       if (input === 'limit' || !inputs[input]) return [];
+      const { z, status } = inputs[input];
+      const text = differences[input][z > 0 ? 'above' : 'below'];
       return {
-        text: differences[input][inputs[input].z > 0 ? 'above' : 'below'],
+        text: status === 'usual' ? text.replace(/^(a )?/, '$1slightly ') : text,
         lifts: points > 0,
       };
     });
   if (!first) return 'Everything measured is close to your usual.';
   const opening = `${first.lifts ? 'Lifted' : 'Held back'} by ${first.text}`;
-  if (!second) return `${opening} than usual.`;
+  if (!second) return `${opening}.`;
   return `${opening}${second.lifts === first.lifts ? ' and' : ', despite'} ${second.text}.`;
 }
 

@@ -10,6 +10,7 @@ import { useColors, wash } from '@/theme';
 const top = 18;
 const floor = 104;
 const leastOwnWidth = 10;
+const widestBar = 22;
 
 interface Props {
   score: DayScore;
@@ -29,7 +30,7 @@ export function LoadDistribution({ score, history, dayLabel }: Props) {
   function draw(width: number) {
     const ownWidth = Math.max(leastOwnWidth, width / (history.length + 1));
     const slot = (width - ownWidth) / history.length;
-    const gap = slot * 0.3;
+    const gap = Math.max(slot * 0.3, slot - widestBar);
     const ownX = lighter * slot;
     const middle = ownX + ownWidth / 2;
     const anchor = middle < 40 ? 'start' : middle > width - 40 ? 'end' : 'middle';

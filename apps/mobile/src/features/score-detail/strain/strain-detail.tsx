@@ -1,4 +1,4 @@
-import { dayOfDate, loadHistory, strainInputs } from '@recovery/core';
+import { dayOfDate, loadHistory, strainInputs, type DayScore } from '@recovery/core';
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
 import { formatNumber, plural } from '@/components/format';
@@ -9,6 +9,7 @@ import { TwoColumns } from '@/components/two-columns';
 import { dayLabelOf, isUnderWay, type DetailProps } from '../detail-props';
 import { InputCard, MissingInputCard } from '../input-card';
 import { measures } from '../input-words';
+import { neverShared } from '../missing-words';
 import { LoadDistribution } from './load-distribution';
 import { StrainGauge } from './strain-gauge';
 import { strainMeaning, strainSteps } from './strain-steps';
@@ -40,6 +41,17 @@ export function StrainDetail(props: DetailProps) {
   );
 }
 
+const noLoad = {
+  reason: 'No load yet',
+  advice:
+    'Load comes from workouts and from heart rate during the day, and none has been recorded.',
+};
+
+const firstDay = ({ workoutLoad, activityLoad }: DayScore) => ({
+  reason: 'No earlier days',
+  advice: `Workouts add ${formatNumber(workoutLoad)} and activity ${formatNumber(activityLoad)}. A usual appears after your first recorded day.`,
+});
+
 function Inputs({ score, earlier, now, history }: DetailProps & { history: number[] }) {
   const { load, workouts, activity } = strainInputs(score, history, earlier);
   const shared = { dayLabel: dayLabelOf(score, now), color: 'strain' } as const;
@@ -50,7 +62,7 @@ function Inputs({ score, earlier, now, history }: DetailProps & { history: numbe
         isUnderWay(score, now) ? 'Today is still going, and is set against whole days.' : undefined
       }
     >
-      {load ? (
+      {load && load.highest + load.today > 0 ? (
         <InputCard
           {...shared}
           measure={measures.dayLoad}
@@ -61,11 +73,7 @@ function Inputs({ score, earlier, now, history }: DetailProps & { history: numbe
           ]}
         />
       ) : (
-        <MissingInputCard
-          title={measures.dayLoad.title}
-          reason="No earlier days"
-          advice={`Workouts add ${formatNumber(score.workoutLoad)} and activity ${formatNumber(score.activityLoad)}. A usual appears after your first recorded day.`}
-        />
+        <MissingInputCard title={measures.dayLoad.title} {...(load ? noLoad : firstDay(score))} />
       )}
       {workouts && score.workouts.length > 0 && (
         <InputCard
@@ -78,8 +86,7 @@ function Inputs({ score, earlier, now, history }: DetailProps & { history: numbe
       {!score.hasWatch && (
         <MissingInputCard
           title={measures.activity.title}
-          reason="Needs a watch"
-          advice="Effort outside workouts is read from your heart rate, which a phone alone does not measure."
+          {...neverShared('daytime heart rate', [...earlier, score])}
         />
       )}
       {score.hasWatch && activity && (

@@ -46,18 +46,15 @@ function planWords({ state, obstacle, options }: TargetPlan): {
         detail:
           obstacle === 'time'
             ? 'Too little of the day is left, and there is no need to chase it.'
-            : 'Your past days are so alike that strain jumps over this band. Go by feel.',
+            : 'Your earlier days are too alike in load for any workout to land in this band. Go by feel.',
       };
   }
 }
 
 /** How a day that is over went. */
-export function targetOutcome({
-  counts,
-  strain,
-  strainTargetLow,
-  strainTargetHigh,
-}: DayScore): string {
+export function targetOutcome(score: DayScore): string {
+  const { counts, hasWatch, workouts, strain, strainTargetLow, strainTargetHigh } = score;
+  if (!hasWatch && workouts.length === 0) return 'No workout recorded';
   if (!counts) return 'Too little was recorded to judge this day';
   if (strain < strainTargetLow) return 'Finished below the target';
   return strain > strainTargetHigh ? 'Finished above the target' : 'Finished on target';

@@ -29,7 +29,8 @@ export function StressChart({ score, calendar, height, cursor = null, overlay }:
   const colors = useColors();
   const { hours } = score;
   const lastHour = lastHourOf(score);
-  const ceiling = Math.max(2 * USUAL_STRESS, ...hours.map(({ stress }) => stress ?? 0));
+  const highest = Math.max(2 * USUAL_STRESS, ...hours.map(({ stress }) => stress ?? 0));
+  const ceiling = Math.ceil(highest / USUAL_STRESS) * USUAL_STRESS;
   const floor = height - axisHeight;
   const y = linearScale([0, ceiling], [floor, 6]);
   const spoken = hours
@@ -60,6 +61,9 @@ export function StressChart({ score, calendar, height, cursor = null, overlay }:
         />
         <ChartLabel x={width} y={y(USUAL_STRESS) + 4} anchor="end">
           usual
+        </ChartLabel>
+        <ChartLabel x={width} y={y(ceiling) + 4} anchor="end">
+          {ceiling}
         </ChartLabel>
         {ticks.map((index) => (
           <ChartLabel

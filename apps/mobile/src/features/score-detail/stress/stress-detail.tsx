@@ -10,18 +10,13 @@ import { Text } from '@/components/text';
 import { TwoColumns } from '@/components/two-columns';
 import { dayLabelOf, isUnderWay, type DetailProps } from '../detail-props';
 import { InputCard, MissingInputCard } from '../input-card';
-import { floorNote, measures, missingReading } from '../input-words';
+import { floorNote, measures } from '../input-words';
+import { missingCalmHrv, missingStress } from '../missing-words';
 import { lastHourOf, plotInset, StressChart } from './stress-chart';
-import {
-  againstUsualStress,
-  describeHour,
-  missingStress,
-  peakHour,
-  stressSteps,
-} from './stress-words';
+import { againstUsualStress, describeHour, peakHour, stressSteps } from './stress-words';
 
 export function StressDetail(props: DetailProps) {
-  const { score, calendar, now } = props;
+  const { score, earlier, calendar, now } = props;
   const { stress } = score;
   return (
     <TwoColumns
@@ -35,7 +30,7 @@ export function StressDetail(props: DetailProps) {
             muted={stress === null}
             comparison={
               stress === null
-                ? missingStress(score).reason
+                ? missingStress(score, earlier).reason
                 : `${againstUsualStress(stress)}, which scores ${USUAL_STRESS}.`
             }
             testID="stress-score"
@@ -49,8 +44,10 @@ export function StressDetail(props: DetailProps) {
   );
 }
 
-function Hours({ score, calendar }: DetailProps) {
-  const [cursor, setCursor] = useState<number | null>(null);
+function Hours({ score, calendar, linkedHour }: DetailProps) {
+  const [scrubbed, setCursor] = useState<number | null>(null);
+  const cursor =
+    scrubbed ?? (linkedHour !== undefined && score.hours[linkedHour] ? linkedHour : null);
   const hour = cursor === null ? peakHour(score) : score.hours[cursor];
   const readout = hour ? describeHour(calendar, hour) : 'Still to come';
   const scrubber = (
@@ -84,25 +81,19 @@ function Hours({ score, calendar }: DetailProps) {
 
 function Inputs({ score, earlier, now }: DetailProps) {
   const readings = stressInputs(score);
-  const hrvSeenLately = [...earlier, score].some((day) => day.inputs.hrv);
-  const missingHrv = hrvSeenLately
-    ? {
-        reason: 'Too few readings',
-        advice: 'There is not enough daytime HRV to compare, so heart rate alone sets the score.',
-      }
-    : missingReading('HRV', score.hasWatch, false);
+
   const inputs = [
     {
       key: 'hr',
       measure: measures.calmHr,
       source: 'All your devices',
-      missing: missingStress(score),
+      missing: missingStress(score, earlier),
     },
     {
       key: 'hrv',
       measure: measures.calmHrv,
       source: score.inputs.hrv?.source,
-      missing: missingHrv,
+      missing: missingCalmHrv(score, earlier),
     },
   ] as const;
 

@@ -18,25 +18,7 @@ export function peakHour({ hours }: DayScore): ScoredHour | undefined {
   return hours.find(({ stress }) => stress === highest);
 }
 
-/** Why a day has no stress score. */
-export function missingStress({ hasWatch, hours }: DayScore): { reason: string; advice: string } {
-  if (!hasWatch)
-    return {
-      reason: 'Needs a watch',
-      advice: 'Stress is read from your daytime heart rate, which a phone alone does not measure.',
-    };
-  if (hours.some(({ hr }) => hr !== null))
-    return {
-      reason: 'Learning your usual',
-      advice: 'Stress appears once ten calm hours have been recorded on earlier days.',
-    };
-  return {
-    reason: 'No calm hour recorded',
-    advice: 'An hour counts once it has ten minutes of heart rate while you are awake and at ease.',
-  };
-}
-
-/** "3 above your usual 25". */
+/** "3 above a usual hour". */
 export function againstUsualStress(stress: number): string {
   const difference = stress - USUAL_STRESS;
   if (difference === 0) return 'The same as a usual hour';

@@ -1,0 +1,50 @@
+import { expectAccessible } from './support/looks';
+import { steadyMember } from './support/steady-member';
+import { expect, test } from './support/test';
+
+const tab = (page, name) => page.getByRole('tab', { name });
+
+test('the five tabs work by keyboard, as a bar on a phone and a rail on a wide window', async ({
+  app,
+  page,
+}) => {
+  await app.start();
+  await expect(page.getByRole('tab')).toHaveCount(5);
+  for (const name of ['Training', 'Log', 'Trends', 'Ask', 'Today']) {
+    await tab(page, name).press('Space');
+    await expect(tab(page, name)).toHaveAttribute('aria-selected', 'true');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+  }
+  await expectAccessible(page);
+
+  expect((await tab(page, 'Ask').boundingBox())?.y).toBeGreaterThan(750);
+  await page.setViewportSize({ width: 840, height: 844 });
+  await expect.poll(async () => (await tab(page, 'Ask').boundingBox())?.x).toBeLessThan(20);
+});
+
+test('a sheet keeps the keyboard inside it and gives it back', async ({ app, page }) => {
+  await app.start({ ...steadyMember(5), path: '/score/recovery' });
+  const opener = page.getByRole('button', { name: "How it's scored" });
+  await opener.press('Enter');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('button', { name: 'Close' })).toBeInViewport();
+  for (let presses = 0; presses < 5; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[role=dialog]:focus-within')).toHaveCount(1);
+  }
+  await page.keyboard.press('Escape');
+  await expect(opener).toBeFocused();
+});
+
+test('a screen that cannot be fetched leaves a way back', async ({ app, page, faults }) => {
+  await page.route(/kind.*\.js$/, (route) => route.abort());
+  await app.start(steadyMember(5));
+  await page.getByTestId('recovery-card').click();
+  await expect(page.getByText('This screen stopped')).toBeVisible();
+  faults.length = 0;
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByTestId('recovery-card').click();
+  await expect(page.getByTestId('recovery-total')).toBeVisible();
+});
