@@ -19,3 +19,7 @@ packageExtensions:
       '@recovery/contract': workspace:*
       '@recovery/core': workspace:*
       '@recovery/imports': workspace:*
+
+# Unpatched, Expo makes the web app load every module that two lazy screens share before it starts.
+patchedDependencies:
+  '@expo/metro-config': patches/@expo__metro-config.patch

@@ -16,6 +16,6 @@ function filesUnder(path: string): string[] {
 export function fingerprint(paths: string[]): string {
   const hash = createHash('sha256');
   for (const file of paths.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const settings = Object.entries(process.env).filter(([name]) => /^(EXPO_PUBLIC|APP)_/.test(name));
   return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
