@@ -1,6 +1,15 @@
 // Writes records as an Apple Health export does: grouped by type, in one printed offset.
-import { CYCLE_FLOWS, DAY, type DayPack, HOUR, MINUTE, type Span } from '@recovery/core';
-import type { SampleRun, SampleType, SleepStage } from '@recovery/core';
+import {
+  CYCLE_FLOWS,
+  DAY,
+  type DayPack,
+  HOUR,
+  MINUTE,
+  type SampleRun,
+  type SampleType,
+  type SleepStage,
+  type Span,
+} from '@recovery/core';
 import { APPLE_WATCH } from '../src/apple/sources';
 import { Dice } from '../src/sample/dice';
 import type { ZoneChange } from '../src/zones';
@@ -15,7 +24,7 @@ export interface ExportContent {
 const PRINTED = { text: '+0200', ms: 2 * HOUR };
 const WATCH_NAME = 'Wearer’s Apple\u00a0Watch';
 
-export const printed = (instant: number): string =>
+const printed = (instant: number): string =>
   `${new Date(instant + PRINTED.ms).toISOString().slice(0, 19).replace('T', ' ')} ${PRINTED.text}`;
 
 export const watchDevice = (address = 0): string =>

@@ -20,8 +20,11 @@ function fileSource(handle: FileHandle, size: number): ByteSource {
   };
 }
 
-/** Opens a file, or a pipe, for as long as `use` takes. */
-export async function withFile<T>(path: string, use: (file: ByteSource) => Promise<T>): Promise<T> {
+/** Opens a file, or a pipe, for as long as `work` takes. */
+export async function withFile<T>(
+  path: string,
+  work: (file: ByteSource) => Promise<T>,
+): Promise<T> {
   const handle = await open(path).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`Cannot open ${path}: ${CAUSES[error.code ?? ''] ?? error.message}.`);
   });
@@ -30,8 +33,8 @@ export async function withFile<T>(path: string, use: (file: ByteSource) => Promi
     if (stats.isDirectory()) {
       throw new Error(`${path} is a folder: give the export's zip, or the XML file inside it.`);
     }
-    if (stats.isFile()) return await use(fileSource(handle, stats.size));
-    return await use(new Blob([await handle.readFile()]));
+    if (stats.isFile()) return await work(fileSource(handle, stats.size));
+    return await work(new Blob([await handle.readFile()]));
   } finally {
     await handle.close();
   }

@@ -1,8 +1,17 @@
 import { unpack } from '@recovery/core';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { exportXml, watchDevice } from '../../test/export-xml';
-import { category, element, exportOf, pulse, quantity, read, sleep } from '../../test/files';
-import { workout, zoneNote } from '../../test/files';
+import {
+  category,
+  element,
+  exportOf,
+  pulse,
+  quantity,
+  read,
+  sleep,
+  workout,
+  zoneNote,
+} from '../../test/files';
 import { sampleContent } from '../../test/generated-export';
 
 const at = (clock) => ({

@@ -1,5 +1,10 @@
-import type { HealthRecords, SampleKind, SleepRecord, WorkoutRecord } from '@recovery/core';
-import { SAMPLE_UNITS } from '@recovery/core';
+import {
+  type HealthRecords,
+  SAMPLE_UNITS,
+  type SampleKind,
+  type SleepRecord,
+  type WorkoutRecord,
+} from '@recovery/core';
 import type { ZoneChange } from '../zones';
 
 /** What a health file says, with times in milliseconds and values in core's units. */

@@ -1,10 +1,26 @@
-import type { Sample, SleepRecord, WorkoutRecord } from '@recovery/core';
-import { HRV_METHODS, SAMPLE_TYPES, SAMPLE_UNITS } from '@recovery/core';
-import { SLEEP_STAGES, WORKOUT_CATEGORIES } from '@recovery/core';
+import {
+  HRV_METHODS,
+  type Sample,
+  SAMPLE_TYPES,
+  SAMPLE_UNITS,
+  SLEEP_STAGES,
+  type SleepRecord,
+  WORKOUT_CATEGORIES,
+  type WorkoutRecord,
+} from '@recovery/core';
 import { inStoredUnit } from '../values/quantity';
 import { parseZone, tidyZones } from '../zones';
-import { between, decimal, Entry, type Field, flag, instant, name } from './fields';
-import { oneOf, textField } from './fields';
+import {
+  between,
+  decimal,
+  Entry,
+  type Field,
+  flag,
+  instant,
+  name,
+  oneOf,
+  textField,
+} from './fields';
 import type { HealthData } from './health-file';
 import { parseJson } from './parse-json';
 

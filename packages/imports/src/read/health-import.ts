@@ -1,5 +1,13 @@
-import type { DayPack, LeftOut, OffsetChange, SampleType } from '@recovery/core';
-import { Calendar, dateOfDay, DAY, HOUR } from '@recovery/core';
+import {
+  Calendar,
+  dateOfDay,
+  DAY,
+  type DayPack,
+  HOUR,
+  type LeftOut,
+  type OffsetChange,
+  type SampleType,
+} from '@recovery/core';
 import { offsetTable, type ZoneChange } from '../zones';
 import type { Collector } from './collector';
 

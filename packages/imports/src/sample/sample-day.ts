@@ -1,5 +1,13 @@
-import { HOUR, MINUTE, round } from '@recovery/core';
-import type { HealthRecords, Sample, SampleType, SleepRecord, Span } from '@recovery/core';
+import {
+  type HealthRecords,
+  HOUR,
+  MINUTE,
+  round,
+  type Sample,
+  type SampleType,
+  type SleepRecord,
+  type Span,
+} from '@recovery/core';
 import { APPLE_WATCH } from '../apple/sources';
 import type { Dice } from './dice';
 import type { DayPlan, Life } from './life';

@@ -5,7 +5,7 @@ import type { HealthFileReader } from './health-file-reader';
 
 export type ImportOutcome = Omit<HealthImport, 'packs'>;
 
-export type ImportState =
+type ImportState =
   | { step: 'idle' | 'cancelled' }
   | { step: 'reading' | 'saving'; fileName: string; share: number }
   | { step: 'failed'; message: string }
