@@ -61,7 +61,16 @@ export default defineConfig([
   ),
   forbidImports(
     ['packages/*/src/**'],
-    ['@/*', '@recovery/api', '@recovery/cli', '@recovery/mobile', 'react', 'react-native', 'expo*'],
+    [
+      '@/*',
+      '@recovery/api',
+      '@recovery/cli',
+      '@recovery/mobile',
+      'react',
+      'react-native',
+      'expo',
+      'expo-*',
+    ],
     'Packages do not depend on the apps.',
   ),
   {
