@@ -120,3 +120,31 @@ test('a file that cannot be kept says why', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('This file was not uploaded');
   await expect(page.getByText('On this device only')).toBeVisible();
 });
+
+test('a save that storage refuses says so, keeps the form and can be repeated', async ({
+  app,
+  page,
+}) => {
+  await fill(marker(page, 1), { Name: 'Ferritin', Result: '85' });
+  await attach(page, 'Choose a PDF', pdf);
+  await expect(page.getByText(pdf.name)).toBeVisible();
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (!key.endsWith('-queue')) return setItem.call(this, key, value);
+      Storage.prototype.setItem = setItem;
+      throw new DOMException('No room.', 'QuotaExceededError');
+    };
+  });
+  await save(page);
+  await expect(page.getByRole('alert')).toContainText('Storage on this device is full');
+  await save(page);
+  await expect(button(page, /1 marker/)).toHaveCount(1);
+  await expect.poll(() => stored(app)).toEqual([pdf.buffer]);
+});
+
+test('a link to a deleted panel leads back to the log', async ({ page }) => {
+  await page.goto('/blood/gone');
+  await button(page, 'Go to the log').click();
+  await expect(page).toHaveURL('/log');
+});

@@ -20,7 +20,7 @@ export {
 export { decodePack, encodePack, type StoredPack } from './records/pack-codec';
 export * from './records/records';
 export { Calendar, type OffsetChange } from './time/calendar';
-export { dateOfDay, dayOfDate, shiftDate } from './time/dates';
+export { dateOfDay, dayOfDate, isDate, shiftDate } from './time/dates';
 export { DAY, HOUR, MINUTE, MINUTES_PER_DAY, type Span, utcDayOf } from './time/units';
 export { BASELINE_DAYS, CALIBRATION_DAYS } from './baselines/baseline';
 export { heartRateByMinute } from './heart/heart-rate-curve';

@@ -6,6 +6,9 @@ export const dateOfDay = (day: number): string => new Date(day * DAY).toISOStrin
 
 export const dayOfDate = (date: string): number => Date.parse(date) / DAY;
 
+export const isDate = (text: string): boolean =>
+  Number.isInteger(dayOfDate(text)) && dateOfDay(dayOfDate(text)) === text;
+
 export const shiftDate = (date: string, days: number): string => dateOfDay(dayOfDate(date) + days);
 
 export const yearOfDay = (day: number): number => new Date(day * DAY).getUTCFullYear();

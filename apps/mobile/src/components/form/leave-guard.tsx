@@ -2,8 +2,9 @@ import { useStore, type AnyFormApi } from '@tanstack/react-form';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { holdPage } from '@/platform/hold-page';
 import { ConfirmDialog } from '../confirm-dialog';
+import { goBack } from '../go-back';
 
 /**
  * Asks before a screen with unsaved changes closes. Leaving from the form's `onSubmit`, or after
@@ -20,11 +21,14 @@ export function LeaveGuard({ form }: { form: AnyFormApi }) {
   });
 
   useEffect(() => {
-    if (!changed || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [changed]);
+    if (!changed) return;
+    return holdPage(() => {
+      // The router also steps back through the history, once the screen has been left.
+      const staying = navigation.isFocused();
+      if (staying) goBack();
+      return staying;
+    });
+  }, [changed, navigation]);
 
   if (!held) return null;
   return (

@@ -28,6 +28,7 @@ export function MarkerFields({ form, index }: { form: SchemaForm<TypedPanel>; in
             field={field}
             label="Name"
             placeholder="Such as ferritin"
+            autoFocus={index > 0 && field.state.value === ''}
             maxLength={80}
             trailing={remove}
           />

@@ -15,6 +15,7 @@ import { useAccountQueue } from '@/features/account/use-account-queue';
 import { backToLog } from '@/features/log/back-to-log';
 import { DeleteButton } from '@/features/log/delete-button';
 import { MissingEntry } from '@/features/log/missing-entry';
+import { forgetCopies } from '@/platform/attachment-files/forget-copies';
 import { AttachmentSection } from './attachment-section';
 import { describeRange, formatResult, outsideRange } from './marker-range';
 import { deletePanel, type Marker } from './panel-store';
@@ -22,7 +23,11 @@ import { usePanel } from './use-panel';
 
 export function PanelScreen({ id }: { id: string }) {
   const [query, queue] = [usePanel(id), useAccountQueue('attachment')];
-  const deleting = useStoredMutation('blood', (db) => deletePanel(db, queue, id).then(backToLog));
+  const deleting = useStoredMutation('blood', async (db) => {
+    await deletePanel(db, queue, id);
+    backToLog();
+    forgetCopies();
+  });
   const { data: panel } = query;
   const edit = (
     <Button label="Edit" variant="text" onPress={() => router.push(`/blood/edit?id=${id}`)} />

@@ -35,7 +35,7 @@ function Insights({ insights }: { insights: FactorInsight[] }) {
     <>
       {!hasComparisons && (
         <EmptyState
-          icon="git-compare-outline"
+          icon="bulb-outline"
           title={NOT_ENOUGH}
           message="Fill in the journal each day. A day counts once the next morning has a recovery score."
         />

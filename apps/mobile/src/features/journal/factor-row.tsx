@@ -31,7 +31,7 @@ export function FactorRow({
         onChange={() => onChange('toggle')}
       />
       {countLabel && count > 0 ? (
-        <Row gap="xs" style={styles.count}>
+        <Row wrap gap="xs" style={styles.count}>
           <Text color="textSecondary" style={styles.question}>
             {countLabel}
           </Text>
@@ -54,5 +54,5 @@ export function FactorRow({
 const styles = StyleSheet.create({
   // In line with the title of the row above.
   count: { paddingLeft: 62, paddingRight: space.sm, paddingBottom: space.xs },
-  question: { flex: 1 },
+  question: { flexGrow: 1 },
 });

@@ -1,14 +1,19 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
+import { Row } from '@/components/row';
 import { SaveFailure } from '@/components/save-failure';
 import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { useHeldQuery } from '@/components/use-held-query';
 import type { Database } from '@/db/database';
 import { useStoredMutation } from '@/db/use-database';
 import { DeleteButton } from '@/features/log/delete-button';
+import { space, touchTarget } from '@/theme';
 import { FactorDialog } from './factor-dialog';
 import { FactorRow } from './factor-row';
 import type { Factor } from './factors';
@@ -16,7 +21,7 @@ import { changeFactor, clearDay, fillInDay } from './journal-store';
 import { useJournal } from './use-journal';
 
 export function JournalDay({ date }: { date: string }) {
-  const journal = useJournal(date, date);
+  const journal = useHeldQuery(useJournal(date, date));
   const write = useStoredMutation('journal', (db, work: (db: Database) => Promise<void>) =>
     work(db),
   );
@@ -26,19 +31,7 @@ export function JournalDay({ date }: { date: string }) {
     <QueryState query={journal}>
       {({ factors, entries }) => (
         <>
-          {entries.length === 0 ? (
-            <Notice
-              title="Not filled in"
-              message="Switch on what applied. Until then, Insights leaves this day out."
-              action={{ label: 'None of these', onPress: noneOfThese }}
-            />
-          ) : (
-            <Notice
-              icon="checkmark-circle-outline"
-              title="Filled in"
-              message="Insights sets this day against the next morning’s recovery."
-            />
-          )}
+          <DayStatus filledIn={entries.length > 0} onNone={noneOfThese} />
           <SaveFailure error={write.error} />
           <ListCard>
             {factors.map((factor) => (
@@ -53,6 +46,10 @@ export function JournalDay({ date }: { date: string }) {
               />
             ))}
           </ListCard>
+          <Text variant="caption" color="textTertiary">
+            Switch on what applied. Insights sets each day that is filled in against the next
+            morning’s recovery.
+          </Text>
           <OwnFactors factors={factors} />
           {entries.length > 0 && (
             <DeleteButton
@@ -65,6 +62,15 @@ export function JournalDay({ date }: { date: string }) {
         </>
       )}
     </QueryState>
+  );
+}
+
+function DayStatus({ filledIn, onNone }: { filledIn: boolean; onNone: () => void }) {
+  return (
+    <Row spread wrap style={styles.status}>
+      {filledIn ? <Badge icon="checkmark" label="Filled in" /> : <Badge label="Not filled in" />}
+      {!filledIn && <Button label="None of these" variant="text" onPress={onNone} />}
+    </Row>
   );
 }
 
@@ -95,3 +101,13 @@ function OwnFactors({ factors }: { factors: Factor[] }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // One height in both states, so that the switches stay under the thumb.
+  status: {
+    minHeight: touchTarget,
+    alignContent: 'center',
+    marginVertical: -space.sm,
+    marginRight: -space.sm,
+  },
+});

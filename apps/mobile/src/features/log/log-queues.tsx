@@ -1,5 +1,9 @@
 import { useEffect, useState, type ComponentType } from 'react';
+import { onAccessEnded } from '@/features/account/access-events';
 import { useOnline } from '@/platform/api';
+import { forgetCopies } from '@/platform/attachment-files/forget-copies';
+
+onAccessEnded(forgetCopies);
 
 /** Long enough for the first screen to have painted. */
 const START_DELAY_MS = 1500;

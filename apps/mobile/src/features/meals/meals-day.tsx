@@ -7,22 +7,18 @@ import { Notice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
 import { Section } from '@/components/section';
 import { StatRow } from '@/components/stat-row';
+import { useHeldQuery } from '@/components/use-held-query';
 import { useStoredQuery } from '@/db/use-database';
 import { useCalendar } from '@/features/scores/use-member';
+import { AddMealTiles } from './add-meal-tiles';
 import { mealsOn, type Meal } from './meal-store';
 import { MACROS, totalOf } from './nutrition';
-
-const WAYS = [
-  { path: 'search', icon: 'search-outline', title: 'Search foods' },
-  { path: 'scan', icon: 'barcode-outline', title: 'Scan a barcode' },
-  { path: 'estimate', icon: 'create-outline', title: 'Quick estimate' },
-] as const;
 
 const LOOKUP_NOTES = { pending: 'Queued', unknown: 'Not found: tap to fill it in' };
 const CREDIT = 'Looked-up foods include data from the USDA and Open Food Facts (ODbL).';
 
 export function MealsDay({ date }: { date: string }) {
-  const query = useStoredQuery(['meals', date], (db) => mealsOn(db, date));
+  const query = useHeldQuery(useStoredQuery(['meals', date], (db) => mealsOn(db, date)));
   return (
     <QueryState query={query}>
       {(meals) => (
@@ -35,22 +31,17 @@ export function MealsDay({ date }: { date: string }) {
               message="It will be looked up as soon as the server can be reached."
             />
           )}
-          <ListCard>
-            {WAYS.map(({ path, icon, title }) => (
-              <ListRow
-                key={path}
-                icon={icon}
-                color="accent"
-                title={title}
-                onPress={() => router.push(`/meal/${path}?date=${date}`)}
-              />
-            ))}
-          </ListCard>
+          <AddMealTiles date={date} />
           {meals.length > 0 && <MealList meals={meals} />}
         </>
       )}
     </QueryState>
   );
+}
+
+function describeCount(counted: number, waiting: number): string {
+  if (waiting > 0) return `Not counting ${plural(waiting, 'meal')} with no figures yet`;
+  return counted > 0 ? `From ${plural(counted, 'meal')}` : 'Nothing yet. Add a meal below.';
 }
 
 function Totals({ meals }: { meals: Meal[] }) {
@@ -69,9 +60,7 @@ function Totals({ meals }: { meals: Meal[] }) {
         value={formatNumber(energy.total ?? 0)}
         unit="kcal"
         muted={counted === 0}
-        comparison={
-          meals.length > 0 ? `From ${plural(counted, 'meal')}` : 'Nothing yet. Add a meal below.'
-        }
+        comparison={describeCount(counted, energy.missing)}
         testID="total-kcal"
       />
       <StatRow stats={macros} />

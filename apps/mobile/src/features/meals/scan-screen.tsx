@@ -1,7 +1,7 @@
 import { barcodeKeys } from '@recovery/contract/rules';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import * as z from 'zod/mini';
 import { Button } from '@/components/button';
 import { NumberField } from '@/components/form/fields';
@@ -32,16 +32,12 @@ const PATIENCE_MS = 6000;
 
 export function ScanScreen({ date }: { date?: string }) {
   const [api, queue, moment] = [useApi(), useAccountQueue('barcode'), useMealMoment(date)];
-  const open = useRef(true);
-  useEffect(() => {
-    open.current = true;
-    return () => void (open.current = false);
-  }, []);
+  const navigation = useNavigation();
 
   const scanning = useStoredMutation('meals', async (db, barcode: string) => {
     const patience = AbortSignal.timeout(PATIENCE_MS);
     const draft = await lookUpBarcode(db, api, barcode, patience).catch(() => null);
-    if (!open.current) return;
+    if (!navigation.isFocused()) return;
     if (draft) {
       useChosenFood.setState({ draft });
       return router.replace(`/meal/new?date=${moment.date}`);

@@ -1,9 +1,6 @@
-import { dateOfDay, dayOfDate } from '@recovery/core';
+import { isDate } from '@recovery/core';
 import { router } from 'expo-router';
 import { useShownDay } from '@/features/scores/use-shown-day';
-
-const isDate = (text: string) =>
-  Number.isInteger(dayOfDate(text)) && dateOfDay(dayOfDate(text)) === text;
 
 /**
  * The day that a screen shows: its `date` parameter or, when that is missing or no day so far, the
