@@ -1,10 +1,11 @@
+import { shiftDate } from '@recovery/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useColors } from '@/theme';
 import { Button } from './button';
 import { DayPicker, type DayChoice } from './day-picker';
 import { Dialog } from './dialog';
-import { formatRelativeDate, shiftDate } from './format/dates';
+import { formatRelativeDate } from './format/dates';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Row } from './row';

@@ -6,10 +6,6 @@ export function linearScale([from, to]: Span, [start, end]: Span): (value: numbe
   return (value) => start + ((value - from) / (to - from)) * (end - start);
 }
 
-export function clamp(value: number, low: number, high: number): number {
-  return Math.min(high, Math.max(low, value));
-}
-
 /** An SVG path through the points, broken wherever one is null. */
 export function linePath(points: readonly (Span | null)[]): string {
   return points

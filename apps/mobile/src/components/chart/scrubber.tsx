@@ -1,3 +1,4 @@
+import { clamp } from '@recovery/core';
 import { useState } from 'react';
 import {
   Platform,
@@ -7,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { radius } from '@/theme';
-import { clamp, linearScale } from './scale';
+import { linearScale } from './scale';
 
 interface Props {
   label: string;

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns/addDays';
+import { shiftDate } from '@recovery/core';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -14,9 +14,6 @@ export const formatLongDate = (date: string, { year = false } = {}) =>
 
 /** "March 2026". */
 export const formatMonth = (month: string) => formatDate(month, 'MMMM yyyy');
-
-export const shiftDate = (date: string, days: number) =>
-  format(addDays(parseISO(date), days), 'yyyy-MM-dd');
 
 export const shiftMonth = (month: string, months: number) =>
   format(addMonths(parseISO(month), months), 'yyyy-MM');
