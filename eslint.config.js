@@ -42,7 +42,7 @@ export default defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   { files: ['apps/mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {
     files: [`${app}/**`, 'packages/*/src/**'],
     ignores: tests,

@@ -5,7 +5,7 @@ import { ApiError } from './api/api-error';
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 5 * 60_000;
 
-export interface Job {
+interface Job {
   id: string;
   /** Rises when the id is added again, so that work begun before then does not clear it. */
   round: number;

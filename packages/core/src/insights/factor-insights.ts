@@ -9,7 +9,7 @@ const FALSE_ALARM_RATE = 0.05;
 const LEAST_RECOVERY_SPREAD = 5;
 
 /** A factor on a day that was filled in. A value of 0 means "without". */
-export interface FactorDay {
+interface FactorDay {
   date: string;
   factor: string;
   value: number;

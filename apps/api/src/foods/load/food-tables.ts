@@ -3,7 +3,7 @@ import { readFood, type FoodField, type RowOutcome } from './food-row';
 import type { Layout, Row } from './table';
 
 /** A table with one whole food to a row. */
-export interface FoodTable extends Layout {
+interface FoodTable extends Layout {
   read(row: Row): RowOutcome;
 }
 

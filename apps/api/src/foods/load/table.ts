@@ -27,7 +27,7 @@ export interface Row<Field extends string = string> {
   cell(field: Field): string;
 }
 
-export interface Table<Kind extends Layout> {
+interface Table<Kind extends Layout> {
   layout: Kind;
   rows: AsyncIterable<Row>;
 }

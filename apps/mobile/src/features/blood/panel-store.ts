@@ -15,7 +15,7 @@ export interface PanelEntry {
   attachment: (Omit<Attachment, 'bytes'> & { bytes?: Uint8Array }) | null;
 }
 
-export interface Panel extends PanelEntry {
+interface Panel extends PanelEntry {
   attachmentKey: string | null;
 }
 

@@ -9,7 +9,7 @@ import {
 import { pickedFile } from '@/platform/attachment-files/picked-file';
 import type { Attachment } from './panel-store';
 
-export type AttachmentSource = 'camera' | 'photo' | 'file';
+type AttachmentSource = 'camera' | 'photo' | 'file';
 
 /** Its message is fit to show. */
 export class UnusableFile extends Error {}

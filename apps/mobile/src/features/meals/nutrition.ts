@@ -9,7 +9,7 @@ export const MACROS = [
 
 export const NUTRIENTS = ['kcal', 'protein', 'carbs', 'fat'] as const;
 
-export type Nutrition = Record<(typeof NUTRIENTS)[number], number | null>;
+type Nutrition = Record<(typeof NUTRIENTS)[number], number | null>;
 
 /** Nutrition with the weight that it is for. */
 export interface Portion extends Nutrition {
