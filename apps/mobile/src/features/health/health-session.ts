@@ -33,8 +33,9 @@ export async function openHealthSession(setup: SessionSetup) {
 
   async function updateProfile(patch: ProfilePatch): Promise<void> {
     if ('maxHeartRate' in patch) return keeper.rescoreAfter(() => saveProfile(account, patch));
+    const consentTime = 'aiConsent' in patch && { aiConsentAt: patch.aiConsent ? now() : null };
     // Withdrawing consent must not wait for a long scoring run.
-    await saveProfile(account, patch);
+    await saveProfile(account, { ...patch, ...consentTime });
     keeper.state.setState({ profile: await readProfile(account) });
   }
 

@@ -80,9 +80,11 @@ export class TypeSync {
   }
 
   async readEarlier(days: number): Promise<void> {
+    if (this.daysLeft === 0) return;
     const { oldestDay } = this.position;
     const from = oldestDay - Math.min(days, this.daysLeft);
-    await this.read(daysFrom(from, oldestDay - 1), []);
+    // The oldest stored day is read again, as a limit on history may have cut it short.
+    await this.read(daysFrom(from, oldestDay), []);
     await this.save({ ...this.position, oldestDay: from });
   }
 
@@ -113,7 +115,7 @@ export class TypeSync {
     const { source, write, hidesDenial } = this.context;
     const readable = [...days].filter((day) => day >= this.firstReadable);
     // A watch can give 17,000 heart rates a day.
-    for (const run of runsOf(readable, this.type === 'hr' ? 4 : 28)) {
+    for (const run of runsOf(readable, this.type === 'hr' ? 5 : 30)) {
       const found = await readDays(source, this.type, run[0]!, run.at(-1)!);
       const clearable = hidesDenial ? run.filter((day) => withDeletions.includes(day)) : run;
       await write((tx) => storeDays(tx, found, clearable));

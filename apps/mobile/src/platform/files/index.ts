@@ -1,7 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from './files';
+
+/** The last two belong to Expo's pickers. */
+const cacheFolders = ['saved', 'DocumentPicker', 'ImagePicker'] as const;
+
+function deleteFolder(name: (typeof cacheFolders)[number]): void {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+}
 
 export const files: Files = {
   async choose() {
@@ -23,9 +31,13 @@ export const files: Files = {
   },
 
   async save(name, write) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    // The app that receives a file may read it after the sheet closes, so it stays until the next.
+    deleteFolder('saved');
+    const file = new File(Paths.cache, 'saved', name);
+    file.create({ intermediates: true });
     await write((text) => file.write(text, { append: true }));
     await shareAsync(file.uri, { mimeType: 'application/octet-stream', UTI: 'public.data' });
   },
+
+  deleteCopies: () => cacheFolders.forEach(deleteFolder),
 };
