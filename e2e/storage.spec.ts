@@ -12,12 +12,13 @@ const healthOf = (days, seed = 1) => sampleHealthFile({ now, days, zone, seed })
 const fileWith = (days, seed?) => fileOf('health.json', JSON.stringify(healthOf(days, seed)));
 const member = { health: healthOf(20), now, zone };
 
+const cards = (page) => page.getByTestId(/^(recovery|strain|sleep|reserve|stress)-card$/);
+
 /** A finished day's figures after a fresh load, which the running clock cannot move. */
 async function storedDay(page) {
   await page.goto('/?date=2026-12-14');
-  const cards = page.getByTestId(/^(recovery|strain|sleep|reserve|stress)-card$/);
-  await expect(cards).toHaveCount(5);
-  return cards.allInnerTexts();
+  await expect(cards(page)).toHaveCount(5);
+  return cards(page).allInnerTexts();
 }
 
 async function download(page, name) {
@@ -52,21 +53,23 @@ test('a kill while an import is stored keeps the old data, and one while it is s
 }) => {
   await app.start(member);
   const before = await storedDay(page);
-  const importUntil = async (statement) => {
+  const importUntil = async (...steps) => {
     await page.goto('/import');
     await expect(button(page, 'Choose a file')).toBeVisible();
     const chooser = page.waitForEvent('filechooser');
     await button(page, 'Choose a file').click();
-    const { frozen } = await freezeAt(page, statement);
+    const { frozen } = await freezeAt(page, steps);
     await (await chooser).setFiles(fileWith(70, 2));
     await frozen();
   };
 
-  await importUntil('update "profile"');
+  await importUntil('insert into "packs"', 'commit');
   expect(await storedDay(page)).toEqual(before);
 
-  await importUntil('insert into "digests"');
-  await expect.poll(() => storedDay(page)).not.toEqual(before);
+  await importUntil('insert into "packs"', 'insert into "digests"', 'insert into "digests"');
+  await page.goto('/?date=2026-12-14');
+  await expect(cards(page)).toHaveCount(5);
+  await expect.poll(() => cards(page).allInnerTexts()).not.toEqual(before);
   const caughtUp = await storedDay(page);
   await page.goto('/import');
   await chooseFile(page, fileWith(70, 2));
@@ -79,22 +82,23 @@ test('a setting that was saved just before a kill is kept, and scores follow it'
   page,
 }) => {
   await app.start(member);
-  const before = await storedDay(page);
+  const before = await page.getByTestId('strain-card').innerText();
   await page.goto('/settings');
   await button(page, /Max heart rate/).click();
   await page.getByRole('dialog').getByRole('textbox').fill('160');
-  const { frozen } = await freezeAt(page, 'insert into "digests"');
+  const { frozen } = await freezeAt(page, ['update "profile"', 'insert into "digests"']);
   await button(page, 'Save').click();
   await frozen();
 
   await page.reload();
   await expect(button(page, /Max heart rate/)).toContainText('160 bpm');
-  await expect.poll(() => storedDay(page)).not.toEqual(before);
+  await button(page, 'Back').click();
+  await expect.poll(() => page.getByTestId('strain-card').innerText()).not.toEqual(before);
 });
 
 test('a kill during the first migration does not stop the next launch', async ({ app, page }) => {
   await app.install({ now, zone });
-  const { frozen } = await freezeAt(page, 'commit', { atLaunch: true });
+  const { frozen } = await freezeAt(page, ['commit'], { atLaunch: true });
   await app.start({ now, zone, path: '/settings' });
   await frozen();
   await page.goto('/import');
@@ -127,7 +131,7 @@ test('full storage refuses an import by name and loses nothing', async ({ app, p
 test('a failure at start-up offers an export that restores, and a retry', async ({ app, page }) => {
   await app.start(member);
   const before = await storedDay(page);
-  await failAtNextLaunch(page, 'from "profile"');
+  await failAtNextLaunch(page, '"birth_year"');
   await page.goto('/settings');
   await expect(page.getByRole('alert')).toContainText('Your data did not open');
   await expectAccessible(page);

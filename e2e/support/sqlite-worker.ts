@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
 
 /**
- * From the first statement that starts with `statement`, SQLite hears nothing more from this page,
- * so reloading it is a kill at exactly that point. `frozen` settles when the point is reached.
+ * Waits for statements that start with each of `steps` in turn. From the last, SQLite hears nothing
+ * more from this page, so a reload is a kill at exactly that point. `frozen` settles there.
  */
-export async function freezeAt(page: Page, statement: string, { atLaunch = false } = {}) {
-  const script = (start) => {
+export async function freezeAt(page: Page, steps: string[], { atLaunch = false } = {}) {
+  const script = (awaited) => {
     const post = Worker.prototype.postMessage;
     let sqlite;
     Worker.prototype.postMessage = function (message, ...rest) {
-      if (!sqlite && !sessionStorage.frozen && message?.data?.source?.startsWith(start)) {
+      if (awaited[0] && message?.data?.source?.startsWith(awaited[0])) awaited.shift();
+      if (awaited.length === 0 && !sessionStorage.frozen) {
         sqlite = this;
         sessionStorage.frozen = 'yes';
       }
@@ -17,7 +18,7 @@ export async function freezeAt(page: Page, statement: string, { atLaunch = false
     };
   };
   await page.evaluate(() => sessionStorage.removeItem('frozen'));
-  await (atLaunch ? page.addInitScript(script, statement) : page.evaluate(script, statement));
+  await (atLaunch ? page.addInitScript(script, steps) : page.evaluate(script, steps));
   return { frozen: () => page.waitForFunction(() => sessionStorage.frozen) };
 }
 

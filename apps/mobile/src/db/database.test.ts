@@ -47,7 +47,8 @@ describe('the database', () => {
 
   it('does not take the words of a failed row for a full disk', async () => {
     const db = await testDatabase();
-    const insert = () => db.transaction((tx) => tx.insert(ownFactors).values({ name: 'quota' }));
+    const insert = () =>
+      db.transaction((tx) => tx.insert(ownFactors).values({ name: 'disk is full' }));
     await insert();
     await expect(insert()).rejects.toThrow(/^UNIQUE constraint failed/);
   });

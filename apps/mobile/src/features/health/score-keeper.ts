@@ -33,7 +33,7 @@ export interface Surroundings {
 
 const scoringFailure = (error: unknown) =>
   explainStorageError(error) instanceof StorageError
-    ? 'Storage on this device is full, so scores are not up to date. Free some space.'
+    ? 'Storage on this device is full or unavailable, so scores are not up to date.'
     : 'Scores could not be brought up to date. Your data is unchanged.';
 
 export type ScoreKeeper = ReturnType<typeof createScoreKeeper>;
