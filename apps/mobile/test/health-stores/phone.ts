@@ -3,9 +3,7 @@ import { parseHealthFile } from '@recovery/imports/health-file';
 import { sampleHealthFile } from '@recovery/imports/sample';
 import { offsetTable } from '@recovery/imports/zones';
 import { onTestFinished, vi } from 'vitest';
-import { openHealthSession } from '@/features/health/health-session';
-import { readScores } from '@/features/scores/score-store';
-import { testDatabase } from '../database';
+import { testSession } from '../health-session';
 
 export const NOW = Date.parse('2026-11-10T20:00:00Z');
 export const TODAY = Date.parse('2026-11-10T00:00:00Z');
@@ -59,34 +57,23 @@ export function scoresOf(records) {
 }
 
 /** The app's real sync and scoring over SQLite, reading from this store. */
-export async function phoneWith(store, onScored = async () => {}) {
+export async function phoneWith(store) {
+  // Health Connect's limit on history counts back from the real clock.
   vi.useFakeTimers({ toFake: ['Date'], now: NOW });
-  const db = await testDatabase();
-  const session = await openHealthSession({
-    account: db,
-    birthYear: BIRTH_YEAR,
-    device: store?.source ?? null,
-    sample: { open: testDatabase, delete: async () => {} },
-    now: () => Date.now(),
-    zone: () => ZONE,
-    onScored,
-  });
+  const session = await testSession({ now: NOW, zone: ZONE, device: store.source });
   onTestFinished(() => {
     session.stop();
     vi.useRealTimers();
   });
-  const scores = () => readScores(db, '2000-01-01', '2100-01-01');
   return {
-    db,
     session,
-    scores,
-    today: async () => (await scores()).at(-1),
-    state: () => session.state.getState(),
+    scores: session.scores,
+    today: async () => (await session.scores()).at(-1),
+    state: session.shown,
     sync: session.refresh,
     async connect() {
-      const allowed = await session.requestAccess();
+      await session.requestAccess();
       await session.refresh();
-      return allowed;
     },
   };
 }

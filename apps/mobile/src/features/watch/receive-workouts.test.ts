@@ -65,13 +65,13 @@ test.each([
 test('with storage full nothing is acknowledged, and it is stored later', async () => {
   vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { phone, deliver, drain, workouts, sent } = await setUp();
-  phone.db.connection.beforeStatement = (sql) => {
+  phone.session.account.connection.beforeStatement = (sql) => {
     if (sql.startsWith('insert')) throw new Error('database or disk is full');
   };
   await deliver();
   expect(sent).toEqual([]);
 
-  phone.db.connection.beforeStatement = () => {};
+  phone.session.account.connection.beforeStatement = () => {};
   await drain();
   expect(await workouts()).toHaveLength(1);
   expect(sent).toHaveLength(1);
