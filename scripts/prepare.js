@@ -27,6 +27,7 @@ function undoLinkToClone() {
 const isFirstOfTwo = process.env._PACOTE_NO_PREPARE_;
 
 if (!agent?.startsWith('pnpm/') && !isFirstOfTwo) {
+  run('npm run pnpm -- install --frozen-lockfile --prod=false');
   run('npm run build');
   if (isGlobal) undoLinkToClone();
 }
