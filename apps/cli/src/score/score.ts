@@ -1,4 +1,4 @@
-import { scoreDays } from '@recovery/core';
+import { type DayScore, scoreDays } from '@recovery/core';
 import { type HealthImport, inflateWith, offsetsFor, readHealthData } from '@recovery/imports';
 import { withFile } from './open-file';
 import { parseScoreFlags, type ScoreFlags } from './score-options';
@@ -29,15 +29,19 @@ function scoreAll(data: HealthImport, askedBirthYear: number | undefined, now: n
   return scoreDays({ packs: data.packs, member, now }).scores.filter((day) => day.hasRecords);
 }
 
+/** A day at a time, as ten years in one string would take 100 MB more. */
+function printJson(days: DayScore[], { summary, zones, zoneBasis }: HealthImport): void {
+  process.stdout.write('{"days":[');
+  days.forEach((day, at) => process.stdout.write(`${at > 0 ? ',' : ''}${JSON.stringify(day)}`));
+  process.stdout.write(`],"summary":${JSON.stringify({ ...summary, zones, zoneBasis })}}\n`);
+}
+
 export async function score(path: string, flags: ScoreFlags): Promise<void> {
   const asked = parseScoreFlags(flags);
   inflateWith(ThreadedInflater);
   const data = await withFile(path, (file) => readHealthData(file, { zone: asked.zone }));
   const now = asked.now ?? data.summary.lastEnd;
   const days = now === undefined ? [] : scoreAll(data, asked.birthYear, now);
-  const { zones, zoneBasis, summary } = data;
-  const output = flags.json
-    ? JSON.stringify({ days, summary: { ...summary, zones, zoneBasis } })
-    : scoreReport(days, data);
-  process.stdout.write(`${output}\n`);
+  if (flags.json) printJson(days, data);
+  else process.stdout.write(`${scoreReport(days, data)}\n`);
 }

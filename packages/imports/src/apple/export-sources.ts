@@ -9,11 +9,14 @@ type ExportedRecord = Sample | SleepRecord | WorkoutRecord;
 
 interface Source {
   name: string;
-  isWatch: boolean;
+  /** What its name, or the device on any of its records, has shown so far. */
+  watch: boolean;
+  phone: boolean;
 }
 
 const WATCH_NAME = /apple watch/i;
 const WATCH_DEVICE = /name:Apple\sWatch|hardware:Watch\d/;
+const PHONE_DEVICE = /name:iPhone|hardware:iPhone/;
 const DEVICE_SOFTWARE = /software:([\d.]+)/;
 
 /** A watch always names its device on these, or does not measure them. */
@@ -33,6 +36,9 @@ function showsWatch(record: ExportedRecord, { device, sourceVersion }: Attribute
   return 'value' in record || !software || !sourceVersion || software === sourceVersion;
 }
 
+/** A phone that saves a reading for its watch is still no watch: their steps must never add up. */
+const nameOf = ({ name, watch, phone }: Source) => (watch && !phone ? APPLE_WATCH : name);
+
 /**
  * Gives each record its source, with all Apple Watches as one. A watch's sleep and resting heart
  * rate often name no device, so they wait until another record may have shown what their source is.
@@ -45,20 +51,25 @@ export class ExportSources {
 
   add(record: ExportedRecord, attributes: Attributes): void {
     const source = this.named(attributes.sourceName ?? '');
-    source.isWatch ||= showsWatch(record, attributes);
-    if (source.isWatch || ('type' in record && NEVER_WAITS.has(record.type))) {
-      this.pass(record, source);
-    } else if (this.waiting.push([record, source]) >= MOST_WAITING) this.flush();
+    if (showsWatch(record, attributes)) {
+      source.watch = true;
+      return this.pass(record, APPLE_WATCH);
+    }
+    source.phone ||= PHONE_DEVICE.test(attributes.device ?? '');
+    if ('type' in record && NEVER_WAITS.has(record.type)) this.pass(record, nameOf(source));
+    else if (this.waiting.push([record, source]) >= MOST_WAITING) this.flush();
   }
 
   flush(): void {
-    for (const [record, source] of this.waiting) this.pass(record, source);
+    for (const [record, source] of this.waiting) this.pass(record, nameOf(source));
     this.waiting = [];
   }
 
-  private pass(record: ExportedRecord, { name, isWatch }: Source): void {
-    record.source = isWatch ? APPLE_WATCH : name;
-    if (isWatch && 'type' in record && record.type === 'rhr') record.provisional = true;
+  private pass(record: ExportedRecord, source: string): void {
+    record.source = source;
+    if (source === APPLE_WATCH && 'type' in record && record.type === 'rhr') {
+      record.provisional = true;
+    }
     this.collector.add(record);
   }
 
@@ -68,7 +79,7 @@ export class ExportSources {
     if (!source) {
       const key = detach(written);
       const name = decode(key).replace(/\s+/g, ' ').trim() || 'Unknown source';
-      this.byWrittenName.set(key, (source = { name, isWatch: WATCH_NAME.test(name) }));
+      this.byWrittenName.set(key, (source = { name, watch: WATCH_NAME.test(name), phone: false }));
       checkSourceCount(this.byWrittenName.size);
     }
     return source;

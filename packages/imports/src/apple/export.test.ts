@@ -138,6 +138,19 @@ describe('sources', () => {
     expect(nights).toHaveLength(1);
   });
 
+  test('a phone that saves a reading for its watch stays a phone', async () => {
+    const phone = { sourceName: 'Pocket', device: 'name:iPhone, hardware:iPhone14,3' };
+    const { samples, sleep: nights } = await read(
+      exportOf(
+        quantity('OxygenSaturation', 0.97, '%', { ...phone, ...watch }),
+        sleep('InBed', { sourceName: 'Pocket' }),
+        quantity('StepCount', 9, 'count', phone),
+      ),
+    );
+    const sources = [...samples, ...nights].map(({ source }) => source);
+    expect(sources).toEqual(['Apple Watch', 'Pocket', 'Pocket']);
+  });
+
   test('an app on the watch, and another wearable, stay their own sources', async () => {
     const { samples, summary } = await read(
       exportOf(

@@ -90,7 +90,7 @@ export class Entry {
 
   required<T>(key: string, field: Field<T>): T {
     const read = this.optional(key, field);
-    if (read === undefined) throw this.fault(`has no "${key}", which must be ${field.expected}`);
+    if (read === undefined) throw this.fault(`has no "${key}"`);
     return read;
   }
 

@@ -22,13 +22,13 @@ function openBrackets(text: string): number {
 }
 
 export function parseJson(text: string): unknown {
-  const unfinished = openBrackets(text) > 0 && !text.trimEnd().endsWith('}');
+  const unfinished = openBrackets(text) > 0;
   try {
     // Trimming also takes off a byte order mark.
     return JSON.parse(text.trim());
   } catch (error) {
     if (unfinished) throw new ImportError('The health file is cut off before its end.');
     const detail = (error as Error).message.replace(/\s+/g, ' ');
-    throw new ImportError(`The health file is cut off or is not valid JSON (${detail}).`);
+    throw new ImportError(`The health file is not valid JSON (${detail}).`);
   }
 }
