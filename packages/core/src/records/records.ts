@@ -14,6 +14,9 @@ export const SAMPLE_UNITS = {
   cycle: 'count',
 } as const;
 
+/** Blood glucose in mg/dL is this many times that in mmol/L. */
+export const MG_DL_PER_MMOL_L = 18.015588;
+
 export type SampleType = keyof typeof SAMPLE_UNITS;
 export const SAMPLE_TYPES = Object.keys(SAMPLE_UNITS) as SampleType[];
 

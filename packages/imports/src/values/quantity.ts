@@ -1,4 +1,4 @@
-import type { SampleType } from '@recovery/core';
+import { MG_DL_PER_MMOL_L, type SampleType } from '@recovery/core';
 
 const DECIMAL = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
@@ -20,7 +20,6 @@ const pressure: Factors = [
   [/^mmhg$/, 1],
   [/^kpa$/, 7.500617],
 ];
-const GLUCOSE_MG_PER_MMOL = 180.15588;
 
 const FACTORS: Record<SampleType, Factors> = {
   hrv: [
@@ -36,7 +35,7 @@ const FACTORS: Record<SampleType, Factors> = {
   bp_dia: pressure,
   glucose: [
     [/^mg\/dl$/, 1],
-    [/^mmol(?:<[\d.]+>)?\/l$/, GLUCOSE_MG_PER_MMOL / 10],
+    [/^mmol(?:<[\d.]+>)?\/l$/, MG_DL_PER_MMOL_L],
   ],
   cycle: [[/^(?:count|flow)$/, 1]],
 };

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function TrainingRoute() {
-  return <Screen title="Training" />;
-}
+export { TrainingScreen as default } from '@/features/training/training-screen';

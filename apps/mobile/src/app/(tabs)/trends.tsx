@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function TrendsRoute() {
-  return <Screen title="Trends" />;
-}
+export { TrendsScreen as default } from '@/features/trends/trends-screen';

@@ -20,18 +20,28 @@ interface Props {
   color?: ColorRole;
   /** Replaces the range chart. */
   chart?: ReactNode;
+  /** Replaces usual, above or below. */
+  status?: string;
 }
 
 /** One input of a score: the day's value, the usual one, the deviation and where they came from. */
-export function InputCard({ measure, reading, dayLabel, notes, color = 'text', chart }: Props) {
+export function InputCard({
+  measure,
+  reading,
+  dayLabel,
+  notes,
+  color = 'text',
+  chart,
+  status,
+}: Props) {
   const { title, unit, format } = measure;
   const { difference, text } = deviationOf(measure, reading);
   return (
     <Card aria-label={title}>
       <CardTitle
         title={title}
-        status={statusWords[reading.status]}
-        marked={reading.status !== 'usual'}
+        status={status ?? statusWords[reading.status]}
+        marked={!status && reading.status !== 'usual'}
       />
       <StatRow
         stats={[

@@ -31,6 +31,12 @@ export const measures = {
   activity: { title: 'Activity load', name: 'activity load', ...whole },
   calmHr: { title: 'Calm heart rate', name: 'calm heart rate', unit: 'bpm', ...whole },
   calmHrv: { title: 'Calm HRV', name: 'calm HRV', unit: 'ms', ...whole },
+  resp: { title: 'Breathing rate', name: 'breathing rate', unit: '/min', ...tenths },
+  spo2: { title: 'Blood oxygen', name: 'blood oxygen', unit: '%', ...tenths },
+  daytimeHr: { title: 'Daytime heart rate', name: 'daytime heart rate', unit: 'bpm', ...whole },
+  recovery: { title: 'Recovery', name: 'recovery', ...whole },
+  strain: { title: 'Strain', name: 'strain', ...whole },
+  steps: { title: 'Steps', name: 'steps', ...whole },
 } satisfies Record<string, Measure>;
 
 export const recoveryInputs: readonly RecoveryInput[] = ['hrv', 'rhr', 'sleep', 'load'];
@@ -58,13 +64,13 @@ const windowWords: Record<Comparison['window'], string> = {
   measured: 'time asleep',
   estimated: 'estimated from time in bed',
   lastThreeDays: 'The average load of the three days before',
-  calmMinutes: 'calm minutes',
+  calmMinutes: 'The average of your calm waking minutes',
 };
 
-/** Where a recovery input came from and what its baseline rests on. */
+/** Where an input or a vital came from and what its baseline rests on. */
 export function inputNotes(
   score: DayScore,
-  input: RecoveryInput,
+  input: keyof typeof measures,
   comparison: Comparison,
 ): string[] {
   const { window, method, validDays, floored, mad } = comparison;

@@ -1,0 +1,42 @@
+import type { DayScore } from '@recovery/core';
+import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { StackedBar } from '@/components/chart/stacked-bar';
+import { Column } from '@/components/column';
+import { formatDate, formatList, formatNumber, plural } from '@/components/format';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { trainingTotals, type Week } from './weeks';
+
+export function WeeksSection({ weeks, days }: { weeks: Week[]; days: readonly DayScore[] }) {
+  const rows = weeks.map(({ from, to }) => ({
+    label: `${formatDate(from, 'd MMM')} – ${formatDate(to, 'd MMM')}`,
+    ...trainingTotals(days.filter(({ date }) => date >= from && date <= to)),
+  }));
+  const most = Math.max(1, ...rows.map(({ minutes }) => minutes));
+  return (
+    <Section title="By week">
+      <Card>
+        {rows.map(({ label, minutes, sessions, byCategory }) => (
+          <Column key={label} gap="xs" testID="training-week">
+            <Row spread wrap>
+              <Text variant="strong">{label}</Text>
+              <Text variant="caption">{`${formatNumber(minutes)} min · ${plural(sessions, 'session')}`}</Text>
+            </Row>
+            {sessions > 0 && (
+              <View style={{ width: `${(100 * minutes) / most}%` }}>
+                <StackedBar
+                  summary={formatList(
+                    byCategory.map((part) => `${part.minutes} minutes of ${part.category}`),
+                  )}
+                  parts={byCategory.map((part) => ({ value: part.minutes, color: part.category }))}
+                />
+              </View>
+            )}
+          </Column>
+        ))}
+      </Card>
+    </Section>
+  );
+}

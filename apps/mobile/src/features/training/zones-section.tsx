@@ -1,0 +1,55 @@
+import { type ScoredWorkout, sum, zoneFloor } from '@recovery/core';
+import { Card } from '@/components/card';
+import { StackedBar } from '@/components/chart/stacked-bar';
+import { formatDuration, formatList, formatNumber } from '@/components/format';
+import { Legend } from '@/components/legend';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { zoneRoles } from '@/theme';
+
+function noteOn({ estimatedMinutes, category, minutes, zoneMinutes }: ScoredWorkout, max: number) {
+  const notes = [`Zones are shares of your max heart rate of ${max} bpm.`];
+  const outside = minutes - sum(zoneMinutes);
+  if (estimatedMinutes > 0) {
+    const zone = category === 'mobility' ? 1 : 2;
+    notes.push(
+      `${formatDuration(estimatedMinutes)} without heart rate is estimated as zone ${zone}.`,
+    );
+  }
+  if (outside > 1) notes.push(`The other ${formatDuration(outside)} was in no zone.`);
+  return notes.join(' ');
+}
+
+export function ZonesSection({
+  workout,
+  maxHeartRate,
+}: {
+  workout: ScoredWorkout;
+  maxHeartRate: number;
+}) {
+  const zones = zoneRoles.map((color, index) => {
+    const zone = index + 1;
+    const from = zoneFloor(zone, maxHeartRate);
+    const range =
+      zone < zoneRoles.length ? `${from}–${zoneFloor(zone + 1, maxHeartRate) - 1}` : `${from}+`;
+    return { zone, color, range, value: workout.zoneMinutes[index] ?? 0 };
+  });
+  return (
+    <Section title="Heart-rate zones" note={noteOn(workout, maxHeartRate)}>
+      <Card>
+        <StackedBar
+          height={18}
+          parts={zones}
+          summary={formatList(zones.map(({ zone, value }) => `${value} minutes in zone ${zone}`))}
+        />
+        {zones.map(({ zone, color, range, value }) => (
+          <Row key={zone} spread wrap testID="zone-row">
+            <Legend items={[{ label: `Zone ${zone} · ${range} bpm`, color }]} />
+            <Text variant="value">{`${formatNumber(value)} min`}</Text>
+          </Row>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { BASELINE_DAYS, CALIBRATION_DAYS, type DayScore } from '@recovery/core';
+import { dayLabelOf } from '@/features/score-detail/detail-props';
+import { InputCard, MissingInputCard } from '@/features/score-detail/input-card';
+import { inputNotes, measures } from '@/features/score-detail/input-words';
+import { neverShared } from '@/features/score-detail/missing-words';
+import { useNow } from '@/platform/clock';
+import { type Vital, vitals } from './vitals';
+
+interface Props {
+  vital: Vital;
+  score: DayScore;
+  /** Ends with `score`. */
+  days: readonly DayScore[];
+}
+
+export function VitalCard({ vital, score, days }: Props) {
+  const now = useNow();
+  const measure = measures[vital];
+  const reading = vitals[vital](score);
+  if (!reading) {
+    const month = days.slice(-BASELINE_DAYS);
+    const missing = month.some(vitals[vital])
+      ? { reason: 'No reading', advice: `Too little ${measure.name} was recorded for this day.` }
+      : neverShared(measure.name, month);
+    return <MissingInputCard title={measure.title} {...missing} />;
+  }
+  const { validDays } = reading;
+  return (
+    <InputCard
+      measure={measure}
+      reading={reading}
+      dayLabel={dayLabelOf(score, now)}
+      notes={inputNotes(score, vital, reading)}
+      status={
+        validDays < CALIBRATION_DAYS ? `Calibrating ${validDays}/${CALIBRATION_DAYS}` : undefined
+      }
+    />
+  );
+}

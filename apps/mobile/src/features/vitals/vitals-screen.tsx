@@ -1,0 +1,76 @@
+import { type DayScore, shiftDate } from '@recovery/core';
+import { useMemo } from 'react';
+import { DayStepper } from '@/components/day-stepper';
+import { clockAt, formatDate } from '@/components/format';
+import { ListCard } from '@/components/list-card';
+import { ListRow } from '@/components/list-row';
+import { QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { useHeldQuery } from '@/components/use-held-query';
+import { useHealthStatus } from '@/features/health/use-health';
+import { useProfile } from '@/features/profile/use-profile';
+import { EmptyDay } from '@/features/score-detail/empty-day';
+import { useCalendar } from '@/features/scores/use-member';
+import { useScores } from '@/features/scores/use-scores';
+import { NoData } from '@/features/today/no-data';
+import { useViewedDay } from '@/features/today/use-viewed-day';
+import { OTHER_READING_DAYS, otherReadings } from './other-readings';
+import { VitalCard } from './vital-card';
+import { type Vital, vitals } from './vitals';
+
+function OtherReadings({ days }: { days: readonly DayScore[] }) {
+  const calendar = useCalendar();
+  const readings = otherReadings(days, useProfile().units);
+  if (readings.length === 0) return null;
+  return (
+    <Section title="Latest readings">
+      <ListCard>
+        {readings.map(({ title, text, date, time, source }) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={`${formatDate(date)}, ${clockAt(calendar, time)} · ${source}`}
+            value={text}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function useVitalDays(date: string) {
+  const { data: days, isError, refetch } = useScores(shiftDate(date, 1 - OTHER_READING_DAYS), date);
+  const data = useMemo(
+    () => days && { days, score: days.find((day) => day.date === date) },
+    [days, date],
+  );
+  return useHeldQuery({ data, isError, refetch });
+}
+
+export function VitalsScreen({ date }: { date?: string }) {
+  const day = useViewedDay(date);
+  const query = useVitalDays(day.date);
+  const { hasData, sample } = useHealthStatus();
+  return (
+    <Screen back title="Vitals" subtitle={sample ? 'Sample data' : undefined}>
+      {hasData && <DayStepper {...day} />}
+      <QueryState query={query}>
+        {({ days, score }) => (
+          <>
+            {!score && (hasData ? <EmptyDay /> : <NoData />)}
+            {score &&
+              (Object.keys(vitals) as Vital[]).map((vital) => (
+                <VitalCard key={vital} vital={vital} score={score} days={days} />
+              ))}
+            <OtherReadings days={days} />
+            <Text variant="caption" color="textTertiary">
+              For general wellness, not medical advice. See a doctor about any health concern.
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
