@@ -134,3 +134,43 @@ for (const fault of ['slow', 'down', 'nonsense', 'server_error'] as const) {
     await app.expectToday();
   });
 }
+
+test('a server that stops just after launch is heard again on its return', async ({
+  app,
+  page,
+}) => {
+  let scriptsRefused = 0;
+  await page.route('**/send-*.js', (route) => route.abort().then(() => scriptsRefused++));
+  await app.start();
+  await expect.poll(() => scriptsRefused).toBeGreaterThan(0);
+  await page.unrouteAll({ behavior: 'wait' });
+
+  app.server.state.config.minSupportedBuild = 2;
+  await expect(async () => {
+    await app.foreground();
+    await expect(heading(page, 'Update required')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
+
+test('every gate can be passed by keyboard, on a window zoomed to 200%', async ({ app, page }) => {
+  async function pressByTabbing(name: string) {
+    const target = button(page, name);
+    await target.waitFor();
+    const isFocused = () => target.evaluate((element) => element === document.activeElement);
+    while (!(await isFocused())) await page.keyboard.press('Tab');
+    await expect(target).toBeInViewport();
+    await page.keyboard.press('Enter');
+  }
+  await page.setViewportSize({ width: 195, height: 422 });
+  await app.install();
+  await page.getByLabel('Year of birth').pressSequentially('1990');
+  await pressByTabbing('Continue');
+  await page.getByLabel('Email').pressSequentially('member@example.com');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
+  await page.keyboard.type('correct horse');
+  await pressByTabbing('Create account');
+  await pressByTabbing('Not now');
+  await pressByTabbing('Start 7-day free trial');
+  await app.expectToday();
+});

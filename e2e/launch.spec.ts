@@ -1,11 +1,12 @@
 import { gzipSync } from 'node:zlib';
 import { button } from './support/gates';
+import { members } from './support/members';
 import { expect, test } from './support/test';
 
 const BUDGET_BYTES = 770_000;
 
 test('Today needs only the page’s own scripts, which fit the budget', async ({ app, page }) => {
-  await app.start({ health: 'sample' });
+  await app.start(members.ordinary());
   const html = await (await page.request.get('/')).text();
   const upFront = [...html.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
   const scripts: Buffer[] = [];

@@ -1,6 +1,7 @@
 import { deleteAccountData } from '@/db/open-databases';
 import { accountValue, clearAccountValues, deviceValue } from '@/platform/account-storage';
 import type { Api } from '@/platform/api';
+import { emptyCache } from '@/platform/files/empty-cache';
 import { announceAccessEnded } from './access-events';
 import { loadAccountState, useAccountState } from './account-state';
 import { storedSession } from './session';
@@ -33,6 +34,7 @@ export async function eraseFromDevice(accountId: string): Promise<void> {
     await unfinishedErase.write(accountId);
     await announceAccessEnded('deleted', accountId);
     await deleteAccountData(accountId);
+    emptyCache();
     await clearAccountValues(accountId);
     await storedSession.remove();
     await unfinishedErase.remove();

@@ -46,7 +46,7 @@ export function PreferencesSection() {
           />
         </ListCard>
       </Section>
-      <Section title="Units">
+      <Section title="Units" note="Metric shows blood glucose in mmol/L, and imperial in mg/dL.">
         <SegmentedControl
           label="Units"
           options={unitOptions}

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/column';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useCramped } from '@/components/use-cramped';
 import { space, useLayout } from '@/theme';
 import { AgeForm, type AgeFormProps } from './age-form';
 import { BaselineArt } from './baseline-art';
 
 export function WelcomeScreen(ageForm: AgeFormProps) {
   const { wide } = useLayout();
+  const cramped = useCramped();
   return (
     <Screen title="Recovery Tracker" width={wide ? 'dashboard' : 'form'}>
       <View style={wide ? styles.sideBySide : styles.stacked}>
@@ -16,7 +18,7 @@ export function WelcomeScreen(ageForm: AgeFormProps) {
         </View>
         <Column gap="xl" fill={wide}>
           <Column gap="sm">
-            <Text variant="hero" heading={2} style={styles.headline}>
+            <Text variant={cramped ? 'large' : 'hero'} heading={2} style={styles.headline}>
               Measured against you.
             </Text>
             <Text color="textSecondary">
@@ -36,5 +38,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexGrow: 1, flexDirection: 'row-reverse', alignItems: 'center', gap: 72 },
   art: { flexGrow: 1, justifyContent: 'center' },
   wideArt: { flex: 1.3 },
-  headline: { lineHeight: 46, maxWidth: 330 },
+  headline: { maxWidth: 330 },
 });
