@@ -39,7 +39,7 @@ test('a second tab waits, and opens by itself when the first closes', async ({ a
   const recovery = await page.getByTestId('recovery-score').innerText();
   const second = await page.context().newPage();
   await second.goto('/');
-  await expect(heading(second, 'Open in another tab')).toBeVisible();
+  await expect(heading(second, 'The app is open in another tab')).toBeVisible();
   await expectAccessible(second);
   await screenshots(second, 'second-tab');
 

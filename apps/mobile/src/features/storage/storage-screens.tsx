@@ -21,11 +21,11 @@ export function OpeningScreen() {
 
 export function OpenElsewhereScreen() {
   return (
-    <Screen title="Open in another tab" width="form">
+    <Screen title="Already open" width="form">
       <EmptyState
         icon="copy-outline"
-        title="One tab at a time"
-        message="Your data is in use in another tab or window. Close that one and this one will open by itself."
+        title="The app is open in another tab"
+        message="Only one can use your data at a time. Close the other and this one will open by itself."
       />
     </Screen>
   );
