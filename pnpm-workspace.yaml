@@ -1,6 +1,4 @@
 packages: [apps/*, packages/*]
-nodeLinker: hoisted
-verifyDepsBeforeRun: install
 ignoredBuiltDependencies:
   [
     esbuild,
@@ -9,6 +7,7 @@ ignoredBuiltDependencies:
     '@shopify/react-native-skia',
     unrs-resolver,
   ]
+nodeLinker: hoisted
 
 # For e2e/, bench/ and scripts/. These cannot be in package.json, because npm reads that file
 # when it installs from a git URL, and it stops at `workspace:`.
@@ -20,6 +19,9 @@ packageExtensions:
       '@recovery/core': workspace:*
       '@recovery/imports': workspace:*
 
-# Unpatched, Expo makes the web app load every module that two lazy screens share before it starts.
 patchedDependencies:
+  # Unpatched, Expo makes the web app load every module that two lazy screens share before it starts.
   '@expo/metro-config': patches/@expo__metro-config.patch
+  # Unpatched, the web build fails after a quick reload, and has room for only a few databases.
+  expo-sqlite@57.0.7: patches/expo-sqlite@57.0.7.patch
+verifyDepsBeforeRun: install

@@ -65,7 +65,7 @@ test('signing out works offline, and a waiting tab follows', async ({ app, page,
   await expect(heading(page, 'Settings')).toBeVisible();
   const otherTab = await context.newPage();
   await otherTab.goto('/');
-  await expect(heading(otherTab, 'Open in another tab')).toBeVisible();
+  await expect(heading(otherTab, 'The app is open in another tab')).toBeVisible();
 
   app.server.fault('all', 'down');
   await signOut(page);

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { sampleHealthFile } from '@recovery/imports/sample';
 import { button, heading } from './support/gates';
 import { chooseFile, expectImported, fileOf } from './support/import-health';
 import { expectAccessible, screenshots } from './support/looks';
+import { signedInStorage } from './support/signed-in-storage';
 import { failAtNextLaunch, freezeAt } from './support/sqlite-worker';
 import { expect, test } from './support/test';
 
@@ -226,4 +228,42 @@ test('a late record says what changed in a score that was seen', async ({ app, p
     /\d+ → \d+ at 19:1\d.*Apple Watch added 38 minutes/s,
   );
   await screenshots(page, 'score-changed', { height: 1500 });
+});
+
+test('a launch waits for files that the page before still holds', async ({ app, page }) => {
+  await app.start(member);
+  const before = await storedDay(page);
+  const holder = await page.context().newPage();
+  await page.goto('/config');
+  await holder.goto('/config');
+  await holder.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite');
+    const { value: file } = await pool.values().next();
+    while (!(window.held = await file.createWritable().catch(() => null)));
+  });
+
+  await page.goto('/?date=2026-12-14');
+  await expect(page.getByText('Opening your data')).toBeVisible();
+  await holder.evaluate(() => window.held.abort());
+  await expect(cards(page)).toHaveCount(5);
+  expect(await cards(page).allInnerTexts()).toEqual(before);
+});
+
+test('many accounts can use one browser', async ({ app, page }) => {
+  await app.start({ ...member, path: '/settings' });
+  const { user, entitlement } = app.server.state;
+  for (let other = 0; other < 5; other++) {
+    const id = randomUUID();
+    Object.assign(app.server.state, {
+      user: { ...user, id },
+      entitlement: { ...entitlement, userId: id },
+    });
+    await page.evaluate(
+      (entries) => entries.forEach(({ name, value }) => localStorage.setItem(name, value)),
+      signedInStorage(app.server).origins[0].localStorage,
+    );
+    await page.goto('/');
+    await expect(button(page, 'Grant access')).toBeVisible();
+  }
 });
