@@ -69,7 +69,7 @@ function correctionOn(dice, start) {
 }
 
 /** Far worse than any real member: overlapping devices, gaps, stuck records and long flights. */
-export function messyMember(seed) {
+function messyMember(seed) {
   const dice = new Dice(seed);
   const records = { samples: [], sleep: [], workouts: [] };
   const offsets = [{ from: 0, offset: pick(dice, OFFSETS) }];

@@ -6,7 +6,7 @@ import { MINUTE } from '../time/units';
 import type { KeptWorkout } from './kept-workouts';
 
 /** Zone minutes weighted 1 to 5. */
-export const loadOfZones = (zoneMinutes: readonly number[]): number =>
+const loadOfZones = (zoneMinutes: readonly number[]): number =>
   zoneMinutes.reduce((load, minutes, index) => load + minutes * (index + 1), 0);
 
 /** Everything about a workout but the strain that it adds, which depends on the rest of the day. */

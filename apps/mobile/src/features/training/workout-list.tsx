@@ -10,7 +10,7 @@ import {
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 
-const icons = { endurance: 'bicycle', strength: 'barbell', mobility: 'body' } as const;
+const icons = { endurance: 'speedometer', strength: 'barbell', mobility: 'body' } as const;
 
 /** A day's workouts, each with the strain that it added. */
 export function WorkoutList({ score, calendar }: { score: DayScore; calendar: Calendar }) {
