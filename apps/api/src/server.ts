@@ -8,7 +8,7 @@ import { baseApp } from './http/base-app';
 import { sendError } from './http/send-error';
 import { isProduction, SetupError, type Settings } from './settings';
 
-export interface RunningServer extends Connection {
+interface RunningServer extends Connection {
   url: string;
 }
 
