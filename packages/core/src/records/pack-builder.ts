@@ -2,8 +2,14 @@ import { compareNames } from '../maths/compare';
 import { DAY, type Span, utcDayOf } from '../time/units';
 import { type DayPack, dayPack } from './day-pack';
 import { compareSleep, compareWorkouts, kindKey, sortDistinct } from './order';
-import type { HealthRecords, Sample, SampleKind, SampleType } from './records';
-import type { SleepRecord, WorkoutRecord } from './records';
+import type {
+  HealthRecords,
+  Sample,
+  SampleKind,
+  SampleType,
+  SleepRecord,
+  WorkoutRecord,
+} from './records';
 import { RunBuilder } from './run-builder';
 
 export const LONGEST_RECORD_DAYS = 45;

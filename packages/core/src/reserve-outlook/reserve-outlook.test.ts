@@ -1,7 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { Calendar, dayOfDate, HOUR, packRecords, packsForDays, scoreDays, sum } from '..';
-import { hasReserve, levelAt, reserveCurve, reserveExtremes, reserveStatement } from '..';
-import { planSpan, previewDay, restOfDayEnd, usualReserveCurve } from '..';
+import {
+  Calendar,
+  dayOfDate,
+  HOUR,
+  packRecords,
+  packsForDays,
+  scoreDays,
+  sum,
+  hasReserve,
+  levelAt,
+  reserveCurve,
+  reserveExtremes,
+  reserveStatement,
+  planSpan,
+  previewDay,
+  restOfDayEnd,
+  usualReserveCurve,
+} from '..';
 import {
   at,
   days,

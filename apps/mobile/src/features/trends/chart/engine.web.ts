@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import wasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
-import type { ComponentType } from 'react';
-import type { SeriesProps } from './series-props';
+import type { ChartEngine } from './series-props';
 
 /** Lets the screen paint and take its first taps before 8 MB of WebAssembly is set up. */
 const LOAD_AFTER_MS = 1500;
@@ -16,12 +15,12 @@ async function loadEngine() {
 }
 
 /** Null until the engine has loaded, and for good without WebGL or a way to fetch it. */
-export function useChartEngine(): ComponentType<SeriesProps> | null {
+export function useChartEngine(): ChartEngine | null {
   const engine = useQuery({
     queryKey: ['chart engine'],
     queryFn: loadEngine,
     staleTime: Infinity,
     gcTime: Infinity,
   });
-  return engine.data?.Series ?? null;
+  return engine.data ?? null;
 }

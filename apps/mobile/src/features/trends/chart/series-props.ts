@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 /** A line with a dot for each value and a dashed average, to be drawn over a chart's grid. */
 export interface SeriesProps {
   /** Null is a gap. */
@@ -9,6 +11,10 @@ export interface SeriesProps {
   padding: { left: number; right: number; top: number; bottom: number };
   color: string;
   averageColor: string;
+}
+
+export interface ChartEngine {
+  Series: ComponentType<SeriesProps>;
 }
 
 export const LINE_WIDTH = 2;

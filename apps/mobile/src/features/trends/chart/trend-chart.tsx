@@ -55,7 +55,7 @@ function SvgSeries({ series, width }: { series: SeriesProps; width: number }) {
 
 export function TrendChart({ trend }: { trend: Trend }) {
   const colors = useColors();
-  const Engine = useChartEngine();
+  const engine = useChartEngine();
   const { metric, days, values, average } = trend;
   const measure = measures[metric];
   const ticks = valueTicks(trend);
@@ -91,7 +91,7 @@ export function TrendChart({ trend }: { trend: Trend }) {
             {formatDate(days[index]!.date, 'd MMM')}
           </ChartLabel>
         ))}
-        {!Engine && <SvgSeries series={series} width={width} />}
+        {!engine && <SvgSeries series={series} width={width} />}
       </>
     );
   }
@@ -101,7 +101,7 @@ export function TrendChart({ trend }: { trend: Trend }) {
       height={HEIGHT}
       testID="trend-chart"
       summary={`${measure.title} over ${days.length} days: ${plural(values.length, 'point')} and a dashed average at ${withUnit(measure, average)}.`}
-      overlay={Engine && <Engine {...series} />}
+      overlay={engine && <engine.Series {...series} />}
     >
       {draw}
     </ChartFrame>
