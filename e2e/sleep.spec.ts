@@ -79,15 +79,31 @@ test('the night can be read by keyboard and pointer', async ({ app, page }) => {
   await expect(readout).toContainText('in bed');
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap reads a minute, and the cursor does not follow to another night', async ({
+    app,
+    page,
+  }) => {
+    await open(app, 'ordinary');
+    const readout = page.getByTestId('night-readout');
+    await page.getByRole('slider', { name: 'Time in the night' }).tap();
+    await expect(readout).toContainText(/02:\d\d · \w+ · \d+ bpm/);
+    await page.getByRole('button', { name: 'Previous day' }).tap();
+    await expect(readout).toContainText('in bed');
+  });
+});
+
 test('an earlier night is one step away, with its naps apart', async ({ app, page }) => {
   const { score } = await open(app, 'ordinary');
   const [monday, tuesday] = score.debtNights.slice(4).map(({ asleep }) => duration(asleep));
   await page.getByRole('button', { name: 'Previous day' }).click();
   await expect(page.getByTestId('time-asleep')).toHaveText(tuesday);
   await expect(page.getByTestId('outlook')).toBeHidden();
-  await page.getByRole('button', { name: /^Seven-night debt/ }).click();
+  await page.getByRole('button', { name: /^Debt/i }).click();
   await expect(page.getByTestId('debt-total')).toBeInViewport();
-  await page.getByRole('button', { name: /^Monday 14 December/ }).click();
+  await page.getByRole('button', { name: /^Mon 14 Asleep/ }).click();
   await expect(page.getByTestId('time-asleep')).toHaveText(monday);
   await expect(page.getByTestId('time-asleep')).toBeInViewport();
   await expect(page.getByTestId('naps')).toContainText(/14:00 to 14:25.*25m/);
@@ -146,7 +162,7 @@ test('after a flight, consistency is also given without that night', async ({ ap
   const { member } = await open(app, 'travel');
   const without = lastScore(member, { '2026-12-31': { kind: 'ignore' } }).bedtimeConsistency;
   await expect(page.getByTestId('odd-night')).toContainText(`${without} without Thursday`);
-  await page.getByRole('button', { name: /^Monday 28 December/ }).click();
+  await page.getByRole('button', { name: /^Mon 28/ }).click();
   // New York's clock, although the device is in London.
   await expect(page.getByTestId('wake')).toHaveText(/^0[67]:/);
 });

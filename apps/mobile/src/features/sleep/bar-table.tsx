@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
@@ -18,8 +19,7 @@ export interface TableRow {
   cells: readonly Cell[];
   bar?: UsualBarProps;
   note?: string;
-  /** The row in words, for screen readers. */
-  summary: string;
+
   onPress?: () => void;
   testID: string;
 }
@@ -37,20 +37,29 @@ function CellText({ text, quiet, fill }: Cell & { fill?: boolean }) {
   );
 }
 
-/** With `stackUnder`, each cell has a line of its own, named by its column's title. */
-function Figures({ row, stackUnder }: { row: TableRow; stackUnder?: readonly string[] }) {
+interface RowProps {
+  row: TableRow;
+  /** The titles of its cells. */
+  titles: readonly string[];
+}
+
+function Figures({ row, titles }: RowProps) {
+  const stacked = useCramped();
   const name = (
-    <Text variant="strong" style={!stackUnder && styles.name}>
+    <Text variant="strong" style={!stacked && styles.name}>
       {row.name}
       {row.aside ? <Text variant="caption">{` ${row.aside}`}</Text> : null}
     </Text>
   );
-  if (!stackUnder) {
+  if (!stacked) {
     return (
       <Row gap="xs" align="baseline">
         {name}
         {row.cells.map((cell, index) => (
-          <CellText key={index} {...cell} fill />
+          <Fragment key={index}>
+            <Text style={styles.spokenOnly}>{titles[index]}</Text>
+            <CellText {...cell} fill />
+          </Fragment>
         ))}
       </Row>
     );
@@ -60,7 +69,7 @@ function Figures({ row, stackUnder }: { row: TableRow; stackUnder?: readonly str
       {name}
       {row.cells.map((cell, index) => (
         <Row key={index} spread wrap gap="xs" align="baseline">
-          <Text variant="caption">{stackUnder[index]}</Text>
+          <Text variant="caption">{titles[index]}</Text>
           <CellText {...cell} />
         </Row>
       ))}
@@ -68,22 +77,21 @@ function Figures({ row, stackUnder }: { row: TableRow; stackUnder?: readonly str
   );
 }
 
-function BarRow({ row, stackUnder }: { row: TableRow; stackUnder?: readonly string[] }) {
-  const { bar, note, summary, onPress, testID } = row;
-  const frame = { 'aria-label': summary, style: styles.row, testID };
+function BarRow({ row, titles }: RowProps) {
+  const { bar, note, onPress, testID } = row;
   const content = (
     <>
-      <Figures row={row} stackUnder={stackUnder} />
+      <Figures row={row} titles={titles} />
       {bar && <UsualBar {...bar} />}
       {note ? <Text variant="caption">{note}</Text> : null}
     </>
   );
   return onPress ? (
-    <Touchable {...frame} onPress={onPress}>
+    <Touchable onPress={onPress} style={styles.row} testID={testID}>
       {content}
     </Touchable>
   ) : (
-    <View {...frame} accessible role="group">
+    <View accessible style={styles.row} testID={testID}>
       {content}
     </View>
   );
@@ -104,7 +112,7 @@ export function BarTable({ titles, rows }: { titles: string[]; rows: readonly Ta
         </Row>
       )}
       {rows.map((row, index) => (
-        <BarRow key={index} row={row} stackUnder={cramped ? titles.slice(1) : undefined} />
+        <BarRow key={index} row={row} titles={titles.slice(1)} />
       ))}
     </View>
   );
@@ -120,5 +128,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1.1 },
   cell: { flex: 1, textAlign: 'right' },
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   figures: { fontVariant: ['tabular-nums'] },
 });

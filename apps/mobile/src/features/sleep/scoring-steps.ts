@@ -31,7 +31,7 @@ export function scoringSteps(score: DayScore | null): ScoringStep[] {
     },
     {
       title: 'Your usual',
-      text: `The middle value of your last ${BASELINE_DAYS} days, this one included. It describes you and is not a goal. Measured nights and nights estimated from time in bed each have their own. A stage is above or below its usual range when it differs by more than it does on about two nights in three.`,
+      text: `The middle value of your last ${BASELINE_DAYS} days, this one included. It describes you and is not a goal. Measured nights and nights estimated from time in bed each have their own. A stage's usual range holds about two of your nights in three.`,
       yours: usual
         ? `${formatDuration(usual)} asleep${nights ? `, from ${plural(nights, 'night')}` : ''}`
         : undefined,

@@ -110,7 +110,7 @@ function Drawing({ rhythm, width }: { rhythm: Rhythm; width: number }) {
         const { date, window } = night;
         const middle = PADDING + (index + 0.5) * ROW;
         return (
-          <G key={date}>
+          <G key={index}>
             <ChartLabel x={0} y={middle + 4} anchor="start" color="textSecondary">
               {formatDate(date, 'EEE')}
             </ChartLabel>

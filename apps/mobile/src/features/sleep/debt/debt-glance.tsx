@@ -10,11 +10,7 @@ import { radius, space, useColors } from '@/theme';
 export function DebtGlance({ debt, onPress }: { debt: number; onPress: () => void }) {
   const colors = useColors();
   return (
-    <Touchable
-      aria-label={`Seven-night debt ${formatDuration(debt)}, show its nights`}
-      onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.card }]}
-    >
+    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors.card }]}>
       <Row gap="xs" spread>
         <Text variant="label">Debt</Text>
         <Icon name="chevron-forward" size={13} />

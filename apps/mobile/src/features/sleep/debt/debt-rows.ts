@@ -1,5 +1,5 @@
 import { type DebtNight, leftAfterNaps } from '@recovery/core';
-import { formatDate, formatDuration, formatLongDate, noValue } from '@/components/format';
+import { formatDate, formatDuration, noValue } from '@/components/format';
 import type { TableRow } from '../bar-table';
 
 function noteOn(night: DebtNight, week: readonly DebtNight[]): string {
@@ -17,20 +17,18 @@ function noteOn(night: DebtNight, week: readonly DebtNight[]): string {
 
 export function debtRow(night: DebtNight, week: readonly DebtNight[]): TableRow {
   const { date, asleep, usual, shortfall } = night;
-  const note = noteOn(night, week);
-  const row = { name: formatDate(date, 'EEE d'), note, testID: 'debt-night' };
-  const say = (words: string) => `${formatLongDate(date)}: ${words}. ${note}`;
+  const row = { name: formatDate(date, 'EEE d'), note: noteOn(night, week), testID: 'debt-night' };
   if (asleep === null) {
-    const cells = ['Missing', noValue, noValue].map((text) => ({ text, quiet: true }));
-    return { ...row, cells, summary: say('missing') };
+    return { ...row, cells: ['Missing', noValue, noValue].map((text) => ({ text, quiet: true })) };
   }
-  const [slept, short] = [formatDuration(asleep), formatDuration(shortfall)];
-  const against = usual === null ? noValue : formatDuration(usual);
   const scale = Math.max(...week.map((one) => Math.max(one.asleep ?? 0, one.usual ?? 0)));
   return {
     ...row,
-    cells: [{ text: slept }, { text: against, quiet: true }, { text: short, quiet: !shortfall }],
+    cells: [
+      { text: formatDuration(asleep) },
+      { text: usual === null ? noValue : formatDuration(usual), quiet: true },
+      { text: formatDuration(shortfall), quiet: shortfall === 0 },
+    ],
     bar: { value: asleep, usual, scale, color: 'sleep', showsShortfall: true },
-    summary: say(`${slept} asleep, usual ${against}, ${short} short`),
   };
 }

@@ -53,13 +53,13 @@ export function Hypnogram({ night, x }: { night: Night; x: (instant: number) => 
         </G>
       ))}
       <Path d={linePath(steps)} stroke={wash(colors.sleep, 0.4)} />
-      {night.stages.map(({ stage, start, end }) => {
+      {night.stages.map(({ stage, start, end }, index) => {
         const [first, last] = laneRange(lanes, stage);
         const width = Math.max(1.5, x(end) - x(start));
         const own = lanes.includes(stage);
         return (
           <Rect
-            key={start}
+            key={index}
             x={x(start)}
             y={middleOf(first) - BLOCK / 2}
             width={width}

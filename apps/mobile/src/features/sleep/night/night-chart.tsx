@@ -42,8 +42,8 @@ function Drawing({ trace, width }: { trace: NightTrace; width: number }) {
       {pulse && (
         <PulseLine pulse={pulse} bedtime={night.bedtime} top={hypnogramHeight(night)} x={x} />
       )}
-      {ticks.map((instant) => (
-        <ChartLabel key={instant} x={x(instant)} y={plotHeight(trace) + AXIS_HEIGHT - 4}>
+      {ticks.map((instant, index) => (
+        <ChartLabel key={index} x={x(instant)} y={plotHeight(trace) + AXIS_HEIGHT - 4}>
           {clockAt(calendar, instant)}
         </ChartLabel>
       ))}
@@ -72,7 +72,10 @@ function Cursor({ trace, width, minute }: { trace: NightTrace; width: number; mi
 }
 
 function ScrubbedChart({ trace }: { trace: NightTrace }) {
-  const [minute, setMinute] = useState<number | null>(null);
+  const { night } = trace;
+  // A touch leaves the cursor where it was, and it must not carry over to another night.
+  const [cursor, setCursor] = useState<{ night: Night; minute: number | null }>();
+  const minute = cursor?.night === night ? cursor.minute : null;
   const { title, detail } = readout(trace, minute);
   return (
     <>
@@ -87,11 +90,11 @@ function ScrubbedChart({ trace }: { trace: NightTrace }) {
           <Scrubber
             label="Time in the night"
             min={0}
-            max={trace.night.inBed - 1}
+            max={night.inBed - 1}
             step={5}
             value={minute}
             valueText={`${title}. ${detail}`}
-            onChange={setMinute}
+            onChange={(next) => setCursor({ night, minute: next })}
             inset={{ left: LABELS_WIDTH }}
           />
         }
@@ -119,7 +122,7 @@ export function NightChart({ night, packs, calendar }: Props) {
   const shift = calendar.offsetAt(night.wake) - calendar.offsetAt(night.bedtime);
   return (
     <Card testID="night-chart">
-      <ScrubbedChart key={`${night.bedtime} ${night.wake}`} trace={trace} />
+      <ScrubbedChart trace={trace} />
       {shift !== 0 && (
         <Text variant="caption">
           {`The clock went ${shift > 0 ? 'forward' : 'back'} ${formatDuration(shift)} in this night.`}

@@ -10,10 +10,15 @@ import { Text } from '@/components/text';
 import type { ScoredView } from '../use-sleep-view';
 import { percent } from '../words';
 
-function againstUsual({ usualSleepMin, inputs, correction }: DayScore, asleep: number): string {
+function againstUsual(
+  { usualSleepMin, inputs, correction }: DayScore,
+  { asleep, kind }: Night,
+): string {
   if (usualSleepMin === null) return 'Your usual starts with your first night';
   if (inputs.sleep?.validDays === 1 && correction?.kind !== 'awake') {
-    return 'Your usual starts with this night';
+    return kind === 'measured'
+      ? 'Your usual starts with this night'
+      : 'No usual yet for nights like this';
   }
   if (asleep === 0) return `Your usual is ${formatDuration(usualSleepMin)}`;
   const usual = `your usual ${formatDuration(usualSleepMin)}`;
@@ -46,7 +51,7 @@ export function NightHero({ score, night, aside }: HeroProps) {
           </Column>
           {aside}
         </Row>
-        <Text color="textSecondary">{againstUsual(score, night.asleep)}</Text>
+        <Text color="textSecondary">{againstUsual(score, night)}</Text>
       </Column>
       {estimated && <Badge label="Estimated from time in bed" />}
       {calibrating && <Badge label={`Calibrating ${nights}/${CALIBRATION_DAYS} nights`} />}

@@ -40,7 +40,6 @@ function stageRow(part: Part, asleep: number, scale: number): TableRow {
   const { name, value, color } = part;
   const usual = part.usual?.usual ?? null;
   const note = outOfRange(part);
-  const against = usual === null ? undefined : `usual ${formatDuration(usual)}`;
   return {
     name,
     aside: part.hasShare ? percent(value / Math.max(1, asleep)) : undefined,
@@ -51,7 +50,6 @@ function stageRow(part: Part, asleep: number, scale: number): TableRow {
     ],
     bar: { value, usual, scale, color },
     note,
-    summary: [`${name} ${formatDuration(value)}`, against, note].filter(Boolean).join(', '),
     testID: `stage-${name.toLowerCase()}`,
   };
 }
