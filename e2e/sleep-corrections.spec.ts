@@ -103,5 +103,5 @@ test('"I was awake" turns a missing night into a full shortfall', async ({ app, 
   await expectDebtAddsUp(page, lastScore(member, { [date]: { kind: 'awake' } }));
   await screenshots(page, 'sleep-awake', { height: 2700 });
   await press(page, 'Undo');
-  await expect(page.getByText('No night recorded')).toBeVisible();
+  await expect(page.getByRole('main').getByText('No night recorded')).toBeVisible();
 });

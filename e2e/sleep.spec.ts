@@ -138,7 +138,7 @@ test('after midnight it stays on the last night and says what still fits', async
 
 test('a phone alone gives an estimated night without stages', async ({ app, page }) => {
   await open(app, 'phoneOnly');
-  await expect(page.getByText('Estimated from time in bed')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Estimated from time in bed')).toBeVisible();
   await expect(page.getByTestId('stages')).toContainText('Needs a watch');
   await expect(page.getByTestId('efficiency')).toHaveText('–');
   await expect(page.getByTestId('consistency-score')).toBeVisible();
@@ -174,7 +174,7 @@ test('a clock change in the night is named', async ({ app, page }) => {
 
 test('missing nights are listed and add nothing', async ({ app, page }) => {
   await open(app, 'missingNights');
-  await expect(page.getByText('No night recorded')).toBeVisible();
+  await expect(page.getByRole('main').getByText('No night recorded')).toBeVisible();
   await expect(page.getByTestId('debt-night').filter({ hasText: 'Missing' })).toHaveCount(3);
   await expectAccessible(page);
 });
@@ -201,9 +201,9 @@ test('the first night claims no usual', async ({ app, page }) => {
 
 test('with no data it says how to get some', async ({ app, page }) => {
   await app.start({ path: '/sleep?date=nonsense' });
-  await expect(page.getByText('No health data yet')).toBeVisible();
+  await expect(page.getByRole('main').getByText('No health data yet')).toBeVisible();
   await screenshots(page, 'sleep-noData');
   await page.getByRole('button', { name: 'Try sample data' }).click();
   await expect(page.getByTestId('time-asleep')).toBeVisible();
-  await expect(page.getByText('Sample data', { exact: true })).toBeVisible();
+  await expect(page.getByRole('main').getByText('Sample data', { exact: true })).toBeVisible();
 });
