@@ -1,4 +1,4 @@
-import { round } from '../maths/numbers';
+import { HALF_UP } from '../maths/numbers';
 import { firstAtLeast, firstWhere } from '../maths/search';
 import type { DayPack, SampleRun } from '../records/day-pack';
 import { type MinuteSpan, spansTouching } from '../time/minute-spans';
@@ -43,7 +43,7 @@ export class MinuteGrid {
     this.clear();
     this.markStates();
     this.addReadings();
-    this.averageAndHold();
+    this.holdReadings();
     return this;
   }
 
@@ -71,7 +71,7 @@ export class MinuteGrid {
       this.readings = new Int32Array(size * 2);
     }
     this.state.fill(0, 0, size);
-    this.sums.fill(0, 0, size);
+    this.bpm.fill(0, 0, size);
     this.readings.fill(0, 0, size);
   }
 
@@ -114,31 +114,27 @@ export class MinuteGrid {
     end: number,
     allEnded: boolean,
   ): void {
-    const { sums, readings } = this;
+    const { bpm, sums, readings } = this;
     const { now } = this.sources;
     const after = firstAtLeast(starts, end);
     for (let index = firstAtLeast(starts, start); index < after; index++) {
       if (!allEnded && ends[index]! > now) continue;
       const at = ((starts[index]! - start + 0.5) * MINUTES_PER_MS) | 0;
-      sums[at]! += values[index]!;
-      readings[at]!++;
+      const count = ++readings[at]!;
+      const total = count === 1 ? values[index]! : sums[at]! + values[index]!;
+      sums[at] = total;
+      // Storing in a byte drops the fraction.
+      bpm[at] = (count === 1 ? total : total / count) + HALF_UP;
     }
   }
 
-  private averageAndHold(): void {
-    const { size, bpm, state, sums, readings } = this;
+  private holdReadings(): void {
+    const { size, bpm, state } = this;
     const future = Math.min(size, Math.ceil(this.sources.now / MINUTE) - this.origin);
-    let held = 0;
     let heldUntil = -1;
-    for (let at = 0; at < size; at++) {
-      const count = readings[at]!;
-      if (count > 0) {
-        held = round(count === 1 ? sums[at]! : sums[at]! / count);
-        heldUntil = at + HOLD_MINUTES;
-      } else if (at > heldUntil || at >= future || state[at]! & WORKOUT_EDGE) {
-        held = 0;
-      }
-      bpm[at] = held;
+    for (let at = 0; at < future; at++) {
+      if (bpm[at] !== 0) heldUntil = at + HOLD_MINUTES;
+      else if (at <= heldUntil && !(state[at]! & WORKOUT_EDGE)) bpm[at] = bpm[at - 1]!;
     }
   }
 }

@@ -1,5 +1,7 @@
-/** Rounds halves up, forgiving float error. */
-export const round = (value: number): number => Math.floor(value + 0.5 + 1e-9);
+/** Added before dropping a fraction, it rounds halves up and forgives float error. */
+export const HALF_UP = 0.5 + 1e-9;
+
+export const round = (value: number): number => Math.floor(value + HALF_UP);
 
 export const clamp = (value: number, low: number, high: number): number =>
   Math.min(high, Math.max(low, value));
