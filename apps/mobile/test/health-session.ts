@@ -5,7 +5,7 @@ import { readScores } from '@/features/scores/score-store';
 import type { HealthSource } from '@/platform/health/health-source';
 import { testDatabase } from './database';
 
-export const HOME = 'Europe/London';
+const HOME = 'Europe/London';
 /** A Wednesday evening, weeks from the sample member's trips. */
 export const EVENING = Date.parse('2026-12-16T19:30:00Z');
 

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { files } from '@/platform/files';
 import { connect, deleteFiles } from './connection';
 import { createDatabase, type Database } from './database';
 import { migrate } from './migrate';
@@ -58,9 +57,8 @@ export const deleteDatabase = (name: string) =>
     await deleteFiles(name);
   });
 
-/** Removes everything the account has stored in databases, open or not, and in files. Safe to repeat. */
+/** Removes everything the account has stored in databases, open or not. Safe to repeat. */
 export async function deleteAccountData(accountId: string): Promise<void> {
   await deleteDatabase(sampleFile(accountId));
   await deleteDatabase(accountFile(accountId));
-  files.deleteCopies();
 }

@@ -10,14 +10,14 @@ import { useStoredMutation } from '@/db/use-database';
 import { useAccountQueue } from '@/features/account/use-account-queue';
 import { FIRST_LOG_DATE } from '@/features/log/log-dates';
 import { SaveFooter } from '@/features/log/save-footer';
-import { useToday } from '@/features/scores/use-member';
+import { useOwnToday } from '@/features/scores/use-member';
 import { AttachmentPicker } from './attachment-picker';
 import { MarkerFields } from './marker-fields';
 import { BLANK_MARKER, isBlank, MOST_MARKERS, panelSchema, typedPanel } from './panel-schema';
 import { savePanel, type Attachment, type PanelEntry } from './panel-store';
 
 export function PanelForm({ panel }: { panel?: PanelEntry }) {
-  const [today, queue] = [useToday(), useAccountQueue('attachment')];
+  const [today, queue] = [useOwnToday(), useAccountQueue('attachment')];
   const [{ id, initial }] = useState(() => ({
     id: panel?.id ?? randomUUID(),
     initial: panel

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@recovery/core';
+import { Calendar, DAY, HOUR, MINUTE } from '@recovery/core';
 import { describe, expect, it } from 'vitest';
 import { scoring } from '@/db/schema';
 import { asImport, dieAfter, EVENING, member, testSession } from '../../../test/health-session';
@@ -30,6 +30,13 @@ describe('sample data', () => {
     await app.setSample(false);
     expect(app.world.sample).toBeNull();
     expect(await app.scores()).toEqual(app.rebuilt(records));
+  });
+
+  it("leaves the member's own clock alone while the sample member is abroad", async () => {
+    const app = await testSession({ now: Date.parse('2026-12-27T12:00:00Z') });
+    await app.setSample(true);
+    expect(app.calendar().offsetAt(app.world.now)).toBe(-300);
+    expect(new Calendar(app.shown().ownOffsets).offsetAt(app.world.now)).toBe(0);
   });
 
   it('gives way to an import', async () => {
@@ -79,14 +86,13 @@ describe('stored scores', () => {
     expect(await next.scores()).toEqual(next.rebuilt(records));
   });
 
-  it('are rebuilt when they come from other rules', async () => {
+  it('are rebuilt before they are shown when they come from other rules', async () => {
     const app = await imported();
     await app.account.connection.script(
       `update scores set score = json_set(score, '$.strain', -1)`,
     );
     await app.account.update(scoring).set({ builtWith: 'rules 0' });
-    await app.refresh();
-    expect(await app.scores()).toEqual(app.rebuilt(records));
+    expect(await (await app.relaunch()).scores()).toEqual(app.rebuilt(records));
   });
 
   it('follow the clock forwards and back', async () => {

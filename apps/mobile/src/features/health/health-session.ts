@@ -7,11 +7,11 @@ import {
   saveProfile,
 } from '@/features/profile/profile-store';
 import { saveCorrection } from '@/features/scores/corrections';
-import { readOverview } from '@/features/scores/overview';
 import { putPacks } from '@/features/scores/pack-store';
+import { needsRebuild } from '@/features/scores/update-scores';
 import type { HealthSource } from '@/platform/health/health-source';
 import { createRefresher, loadSampleSource, pull } from './refresher';
-import { createScoreKeeper, type Surroundings } from './score-keeper';
+import { createScoreKeeper, readStored, type Surroundings } from './score-keeper';
 import { type ImportedRecords, type ImportOptions, storeImport } from './store-import';
 
 export interface SessionSetup extends Surroundings {
@@ -22,12 +22,13 @@ export interface SessionSetup extends Surroundings {
 
 export type HealthSession = Awaited<ReturnType<typeof openHealthSession>>;
 
-/** One account's health data and every way of changing it. Opening it reads only stored scores. */
+/** One account's health data and every way of changing it. It opens on stored scores. */
 export async function openHealthSession(setup: SessionSetup) {
   const { account, sample, device, now } = setup;
   const profile = await ensureProfile(account, setup.birthYear);
   const db = profile.sampleZone === null ? account : await sample.open();
-  const keeper = createScoreKeeper({ db, profile, overview: await readOverview(db) }, setup);
+  const keeper = createScoreKeeper({ db, ...(await readStored(account, db)) }, setup);
+  if (await needsRebuild(db)) await keeper.rescoreAfter(async () => {});
   const refresher = createRefresher(keeper, device, now);
   const showsSample = () => keeper.state.getState().db !== account;
 

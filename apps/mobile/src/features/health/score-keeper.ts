@@ -1,3 +1,4 @@
+import type { OffsetChange } from '@recovery/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
@@ -6,6 +7,8 @@ import type { Profile } from '@/db/schema';
 import { explainStorageError, StorageError } from '@/db/storage-error';
 import { readProfile } from '@/features/profile/profile-store';
 import { type Overview, readOverview } from '@/features/scores/overview';
+import { refreshOffsets } from '@/features/scores/refresh-offsets';
+import { readScoringState } from '@/features/scores/scoring-state';
 import { updateScores } from '@/features/scores/update-scores';
 
 export interface HealthState {
@@ -13,6 +16,8 @@ export interface HealthState {
   db: Database;
   profile: Profile;
   overview: Overview;
+  /** The member's own offsets, which differ from the overview's while sample data is on. */
+  ownOffsets: OffsetChange[];
   scoredAt: number | null;
   /** The health store has said that nothing may be read. */
   denied: boolean;
@@ -36,11 +41,20 @@ const scoringFailure = (error: unknown) =>
     ? 'Storage on this device is full or unavailable, so scores are not up to date.'
     : 'Scores could not be brought up to date. Your data is unchanged.';
 
+type Stored = Pick<HealthState, 'profile' | 'overview' | 'ownOffsets'>;
+
+export async function readStored(account: Database, db: Database): Promise<Stored> {
+  const overview = await readOverview(db);
+  const { offsets } = db === account ? overview : await readScoringState(account);
+  // Read last, so that a setting saved meanwhile is not undone on screen.
+  return { overview, ownOffsets: offsets, profile: await readProfile(account) };
+}
+
 export type ScoreKeeper = ReturnType<typeof createScoreKeeper>;
 
 /** Takes writes and scoring in turn, so that a scoring run never misses or clears a change. */
 export function createScoreKeeper(
-  opened: Pick<HealthState, 'db' | 'profile' | 'overview'>,
+  opened: Stored & { db: Database },
   { account, now, zone, onScored }: Surroundings,
 ) {
   const state = createStore<HealthState>(() => ({
@@ -54,24 +68,32 @@ export function createScoreKeeper(
   }));
   const inTurn = pLimit(1);
 
-  async function scoreAndShow(db: Database, onProgress?: (share: number) => void) {
-    const scoredAt = now();
-    const outcome = await updateScores(db, {
+  /** Gives the time that the scores are for. */
+  async function score(db: Database, onProgress?: (share: number) => void): Promise<number> {
+    const time = now();
+    if (db !== account) await account.transaction((tx) => refreshOffsets(tx, time, zone()));
+    await updateScores(db, {
       settings: await readProfile(account),
-      now: scoredAt,
+      now: time,
       zone: db === account ? zone() : undefined,
       onProgress(share) {
         if (share < 1) state.setState({ progress: share });
         onProgress?.(share);
       },
-    }).then(
-      () => ({ scoredAt, scoringProblem: null }),
+    });
+    return time;
+  }
+
+  async function scoreAndShow(db: Database, onProgress?: (share: number) => void) {
+    const outcome = await score(db, onProgress).then(
+      (scoredAt) => ({ scoredAt, scoringProblem: null }),
       (error: unknown) => ({ scoringProblem: scoringFailure(error) }),
     );
-    const read = { overview: await readOverview(db), profile: await readProfile(account) };
-    const { overview, profile } = state.getState();
-    const unchangedKept = replaceEqualDeep({ overview, profile }, read);
-    state.setState({ ...outcome, ...unchangedKept, db, progress: null });
+    const stored = await readStored(account, db);
+    const { profile, overview, ownOffsets } = state.getState();
+    // What is unchanged keeps its identity, so that screens do not redraw.
+    const shown = replaceEqualDeep({ profile, overview, ownOffsets }, stored);
+    state.setState({ ...outcome, ...shown, db, progress: null });
     await onScored();
   }
 

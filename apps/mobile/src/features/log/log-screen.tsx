@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { PanelList } from '@/features/blood/panel-list';
 import { JournalDay } from '@/features/journal/journal-day';
 import { MealsDay } from '@/features/meals/meals-day';
-import { useToday } from '@/features/scores/use-member';
+import { useOwnToday } from '@/features/scores/use-member';
 import { FIRST_LOG_DATE, logDate } from './log-dates';
 
 const PAGES = [
@@ -17,7 +17,7 @@ const PAGES = [
 ] as const;
 
 export function LogScreen() {
-  const today = useToday();
+  const today = useOwnToday();
   const [page, setPage] = useState<(typeof PAGES)[number]['value']>('meals');
   // Unset while on today, so that the screen follows the clock past midnight.
   const [earlier, setEarlier] = useState<string>();

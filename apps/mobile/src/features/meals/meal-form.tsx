@@ -13,7 +13,7 @@ import { backToLog } from '@/features/log/back-to-log';
 import { DeleteButton } from '@/features/log/delete-button';
 import { FIRST_LOG_DATE } from '@/features/log/log-dates';
 import { SaveFooter } from '@/features/log/save-footer';
-import { useCalendar, useToday } from '@/features/scores/use-member';
+import { useOwnCalendar, useOwnToday } from '@/features/scores/use-member';
 import type { MealDraft } from './meal-draft';
 import { mealSchema, type TypedMeal } from './meal-schema';
 import { deleteMeal, saveMeal, type Meal, type Product } from './meal-store';
@@ -38,7 +38,7 @@ const asTyped = (product: Product, date: string, minute: number): TypedMeal => (
 });
 
 export function MealForm({ title, when, ...props }: Props) {
-  const [today, calendar] = [useToday(), useCalendar()];
+  const [today, calendar] = [useOwnToday(), useOwnCalendar()];
   // Fixed on opening, so that neither the clock nor a late lookup changes the fields.
   const [{ id, draft, initial }] = useState(() => ({
     id: when.id ?? randomUUID(),

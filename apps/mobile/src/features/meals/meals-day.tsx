@@ -9,7 +9,7 @@ import { Section } from '@/components/section';
 import { StatRow } from '@/components/stat-row';
 import { useHeldQuery } from '@/components/use-held-query';
 import { useStoredQuery } from '@/db/use-database';
-import { useCalendar } from '@/features/scores/use-member';
+import { useOwnCalendar } from '@/features/scores/use-member';
 import { AddMealTiles } from './add-meal-tiles';
 import { mealsOn, type Meal } from './meal-store';
 import { MACROS, totalOf } from './nutrition';
@@ -69,7 +69,7 @@ function Totals({ meals }: { meals: Meal[] }) {
 }
 
 function MealList({ meals }: { meals: Meal[] }) {
-  const calendar = useCalendar();
+  const calendar = useOwnCalendar();
   const details = ({ time, grams, lookup }: Meal) => [
     formatClockMinute(calendar.clockMinute(time)),
     grams && `${formatNumber(grams, 1)} g`,

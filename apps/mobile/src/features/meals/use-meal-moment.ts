@@ -1,13 +1,13 @@
 import { dayOfDate } from '@recovery/core';
 import { logDate } from '@/features/log/log-dates';
-import { useCalendar, useToday } from '@/features/scores/use-member';
+import { useOwnCalendar, useOwnToday } from '@/features/scores/use-member';
 import { useNow } from '@/platform/clock';
 
 const NOON = 12 * 60;
 
 /** When a new meal is taken to be eaten: now, or at noon of an earlier day. */
 export function useMealMoment(askedDate: string | undefined): { date: string; time: number } {
-  const [today, now, calendar] = [useToday(), useNow(), useCalendar()];
+  const [today, now, calendar] = [useOwnToday(), useNow(), useOwnCalendar()];
   const date = logDate(askedDate, today);
   return { date, time: date === today ? now : calendar.instantAt(dayOfDate(date), NOON) };
 }

@@ -24,6 +24,15 @@ const readerOver = (db: Database): ScoreReader => ({
 
 const rules = `rules ${RULES_VERSION},`;
 
+/** Stands for the start of time in the stored mark. */
+const everything = finite(-Infinity);
+
+/** Scores from other rules may not even have the fields that screens read. */
+export async function needsRebuild(db: Database): Promise<boolean> {
+  const { builtWith, changedFrom } = await readScoringState(db);
+  return builtWith !== null && (!builtWith.startsWith(rules) || changedFrom === everything);
+}
+
 const rebuildCause = (builtWith: string | null) =>
   builtWith?.startsWith(rules) ? 'Your max heart rate changed' : 'The scoring rules were updated';
 
@@ -41,7 +50,7 @@ export async function updateScores(db: Database, run: ScoringRun): Promise<void>
     const stored = await readScoringState(tx);
     if (stored.builtWith === builtWith) return { state: stored, cause: null };
     // Settings that are changed back in mid-rebuild must not pass for a finished cache.
-    await saveScoringState(tx, { builtWith, changedFrom: finite(-Infinity) });
+    await saveScoringState(tx, { builtWith, changedFrom: everything });
     return { state: await readScoringState(tx), cause: rebuildCause(stored.builtWith) };
   });
 
@@ -55,7 +64,7 @@ export async function updateScores(db: Database, run: ScoringRun): Promise<void>
       corrections: await readCorrections(db),
     },
     now,
-    changedFrom: changedFrom === finite(-Infinity) ? -Infinity : changedFrom,
+    changedFrom: changedFrom === everything ? -Infinity : changedFrom,
     async save(days) {
       await db.transaction(async (tx) => {
         await logScoreChanges(tx, days, now, cause);

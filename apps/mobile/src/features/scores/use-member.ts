@@ -23,3 +23,13 @@ export function useCalendar(): Calendar {
 export function useToday(): string {
   return dateOfDay(useCalendar().dayOf(useNow()));
 }
+
+/** For what the member enters: their own calendar, also while the sample member is abroad. */
+export function useOwnCalendar(): Calendar {
+  const offsets = useHealthState((state) => state.ownOffsets);
+  return useMemo(() => new Calendar(offsets), [offsets]);
+}
+
+export function useOwnToday(): string {
+  return dateOfDay(useOwnCalendar().dayOf(useNow()));
+}

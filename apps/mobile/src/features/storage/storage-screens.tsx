@@ -8,7 +8,6 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { rescueDatabase } from '@/db/open-databases';
-import { loadBackupActions } from '@/features/backup/use-backup';
 import { useColors } from '@/theme';
 
 export function OpeningScreen() {
@@ -39,7 +38,10 @@ interface FailureProps {
 
 export function StorageFailureScreen({ accountId, error, onRetry }: FailureProps) {
   const exporting = useMutation({
-    mutationFn: async () => rescueDatabase(accountId, (await loadBackupActions()).exportBackup),
+    async mutationFn() {
+      const { exportBackup } = await import('@/features/backup/backup-actions');
+      await rescueDatabase(accountId, exportBackup);
+    },
   });
   return (
     <Screen title="Something went wrong" width="form">

@@ -9,6 +9,4 @@ export interface Files {
   choose(): Promise<ChosenFile | null>;
   /** Hands the member a text file made of all that `write` appends. */
   save(name: string, write: (append: (text: string) => void) => Promise<void>): Promise<void>;
-  /** Deletes the copies that choosing and saving leave in a phone's cache. */
-  deleteCopies(): void;
 }

@@ -3,14 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from './files';
 
-/** The last two belong to Expo's pickers. */
-const cacheFolders = ['saved', 'DocumentPicker', 'ImagePicker'] as const;
-
-function deleteFolder(name: (typeof cacheFolders)[number]): void {
-  const folder = new Directory(Paths.cache, name);
-  if (folder.exists) folder.delete();
-}
-
 export const files: Files = {
   async choose() {
     const asset = (await getDocumentAsync()).assets?.[0];
@@ -32,12 +24,11 @@ export const files: Files = {
 
   async save(name, write) {
     // The app that receives a file may read it after the sheet closes, so it stays until the next.
-    deleteFolder('saved');
-    const file = new File(Paths.cache, 'saved', name);
+    const folder = new Directory(Paths.cache, 'saved');
+    if (folder.exists) folder.delete();
+    const file = new File(folder, name);
     file.create({ intermediates: true });
     await write((text) => file.write(text, { append: true }));
     await shareAsync(file.uri, { mimeType: 'application/octet-stream', UTI: 'public.data' });
   },
-
-  deleteCopies: () => cacheFolders.forEach(deleteFolder),
 };

@@ -24,6 +24,4 @@ export const files: Files = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), downloadStartsWithinMs);
   },
-
-  deleteCopies() {},
 };

@@ -1,0 +1,61 @@
+// Every release leaves a database and a backup that all later ones must open. To add them:
+// SAVE_RELEASE=1.2.0 npx vitest run released
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { restoreBackup } from '@/features/backup/restore-backup';
+import { backupText, chosenFile, filledAccount } from '../../test/filled-account';
+import { testSession } from '../../test/health-session';
+import * as schema from './schema';
+
+const folder = new URL('../../test/released/', import.meta.url);
+const fileNamed = (name: string) => new URL(name, folder);
+
+if (process.env.SAVE_RELEASE) {
+  const { account } = await filledAccount();
+  const release = process.env.SAVE_RELEASE;
+  writeFileSync(fileNamed(`${release}.jsonl`), await backupText(account));
+  await account.connection.script('vacuum');
+  writeFileSync(fileNamed(`${release}.db`), account.connection.file());
+}
+
+async function opened(release: string) {
+  const app = await testSession({ file: readFileSync(fileNamed(`${release}.db`)) });
+  await app.refresh();
+  return app;
+}
+
+async function restored(release: string) {
+  const app = await testSession();
+  const file = chosenFile(readFileSync(fileNamed(`${release}.jsonl`)));
+  await app.showOwnData((tx) => restoreBackup(tx, file));
+  return app;
+}
+
+const releases = readdirSync(folder).flatMap((name) => name.match(/.*(?=\.db$)/) ?? []);
+
+describe.each(releases)('what release %s saved', (release) => {
+  it.each([
+    ['database', opened],
+    ['backup', restored],
+  ])("keeps the member's records and entries in its %s", async (_, open) => {
+    const app = await open(release);
+    const rows = (table) => app.account.select().from(table);
+    const [yesterday, today] = (await app.scores()).slice(-2);
+
+    expect(app.shown().overview.first).toBe('2026-12-13');
+    expect(app.shown().profile).toMatchObject({ units: 'imperial', maxHeartRate: 188 });
+    expect(yesterday.sleep.wake).toBe(Date.parse('2026-12-15T06:00:00Z'));
+    expect(today.workouts[0].zoneMinutes).toEqual([0, 10, 20, 0, 0]);
+    expect(await rows(schema.meals)).toMatchObject([{ kcal: 290, fat: 30.5 }]);
+    expect(await rows(schema.journalEntries)).toMatchObject([{ factor: 'Sauna', value: 2 }]);
+    expect(await rows(schema.bloodMarkers)).toMatchObject([{ value: 80.5, unit: 'µg/L' }]);
+    expect(await rows(schema.chatMessages)).toMatchObject([{ text: 'Hi' }]);
+    expect(Buffer.from((await rows(schema.attachments))[0].bytes).toString()).toBe('%PDF-1.4');
+  });
+
+  it('has the scores of a rebuild, or else RULES_VERSION must rise', async () => {
+    expect(await (await opened(release)).scores()).toEqual(
+      await (await restored(release)).scores(),
+    );
+  });
+});
