@@ -16,6 +16,7 @@ function health() {
 
 /** 10 minutes in zone 2, 20 in zone 3 and 10 in zone 4. It is already 7 January in UTC. */
 async function recordRun(app: App, watch: Page) {
+  await app.setNow(now);
   await watch.getByRole('button', { name: 'Running' }).click();
   for (const [bpm, until] of Object.entries({ 125: '20:40', 150: '21:00', 170: '21:10' })) {
     await watch.getByLabel('Sensor').fill(bpm);
@@ -31,12 +32,31 @@ async function startPaired(app: App) {
   await app.start({ health: health(), now, zone });
   const watch = await pairWatch(app.page);
   await expect(watch.getByText('Start Workout')).toBeVisible();
-  await app.setNow(now);
   return watch;
 }
 
 const strainOn = (watch: Page) => watch.getByRole('region', { name: 'Strain' });
 const waitingOn = (watch: Page) => watch.getByText('1 saved, waiting for your iPhone');
+
+test('Acceptance 8: a watch workout is on its day with zone minutes and strain added', async ({
+  app,
+  page,
+}) => {
+  const watch = await startPaired(app);
+  await page.getByRole('tab', { name: 'Training' }).click();
+  await recordRun(app, watch);
+
+  await page.getByRole('button', { name: 'Wednesday 6 January: endurance' }).click();
+  await expect(page.getByRole('button', { name: /: endurance/ })).toHaveCount(1);
+  await page.getByRole('button', { name: /Running/ }).click();
+  await expect(page.getByTestId('workout-duration')).toHaveText('40m');
+  await expect(page.getByTestId('zone-row')).toHaveText(
+    [0, 10, 20, 10, 0].map((minutes) => new RegExp(`(?<!\\d)${minutes} min`)),
+  );
+  // A load of 10 × 2 + 20 × 3 + 10 × 4.
+  await expect(page.getByTestId('strain-added')).toHaveText('+40');
+  await expect(waitingOn(watch)).toBeHidden();
+});
 
 test('a workout waits on the watch while the app is closed, and counts once', async ({
   app,
