@@ -7,7 +7,7 @@ export const utc = new Calendar([]);
 export const at = (index, minute) => (FIRST_DAY + index) * DAY + minute * MINUTE;
 
 /** A night that ends on the `index`th day: awake for `restless` minutes, then `asleep`. */
-export function nightRecords(index, night) {
+function nightRecords(index, night) {
   const { asleep = 450, restless = 0, wake = 420, stage = 'asleep', deep = 0 } = night;
   const end = at(index, wake);
   const span = (stage, from, to) => ({
