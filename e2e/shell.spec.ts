@@ -1,4 +1,5 @@
 import { expectAccessible } from './support/looks';
+import { members } from './support/members';
 import { steadyMember } from './support/steady-member';
 import { expect, test } from './support/test';
 
@@ -34,6 +35,29 @@ test('a sheet keeps the keyboard inside it and gives it back', async ({ app, pag
   }
   await page.keyboard.press('Escape');
   await expect(opener).toBeFocused();
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap outside a sheet closes it and presses nothing beneath', async ({ app, page }) => {
+    await app.start({ ...steadyMember(5), path: '/score/recovery' });
+    await page.getByRole('button', { name: "How it's scored" }).tap();
+    await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport();
+    const overBackArrow = [26, 36] as const;
+    await page.touchscreen.tap(...overBackArrow);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await page.getByRole('button', { name: 'Previous day' }).tap();
+    await expect(page).toHaveURL('/score/recovery?date=2026-03-17');
+  });
+
+  test('a tap on a chart reads that place', async ({ app, page }) => {
+    await app.start({ ...members.ordinary(), path: '/score/stress' });
+    const slider = page.getByRole('slider');
+    const { width } = (await slider.boundingBox())!;
+    await slider.tap({ position: { x: (width * 12) / 23, y: 50 } });
+    await expect(page.getByTestId('stress-readout')).toHaveText(/^12:00/);
+  });
 });
 
 test('a screen that cannot be fetched leaves a way back', async ({ app, page, faults }) => {

@@ -5,6 +5,7 @@ import {
   StyleSheet,
   View,
   type GestureResponderEvent,
+  type PointerEvent as NativePointerEvent,
   type ViewStyle,
 } from 'react-native';
 import { radius } from '@/theme';
@@ -47,7 +48,9 @@ export function Scrubber({ label, min, max, step = 1, value, valueText, onChange
 
   const browserHandlers = Platform.OS === 'web' && {
     onMouseMove: (event: { nativeEvent: MouseEvent }) => pointAt(event.nativeEvent.offsetX),
-    onMouseLeave: () => onChange(null),
+    // A finger leaves when it lifts, and its reading should stay.
+    onPointerLeave: (event: NativePointerEvent) =>
+      event.nativeEvent.pointerType === 'mouse' && onChange(null),
     onBlur: () => onChange(null),
     onKeyDown: (event: { nativeEvent: { key: string }; preventDefault: () => void }) => {
       const steps = stepsByKey[event.nativeEvent.key];

@@ -6,8 +6,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useLayout } from '@/theme';
 import { TabBar } from './tab-bar';
 import { tabs } from './tabs';
+import { useRoutePreload } from './use-route-preload';
 
 export function TabShell() {
+  useRoutePreload();
   const { wide } = useLayout();
   return (
     <Tabs
