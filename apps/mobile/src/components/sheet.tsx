@@ -5,7 +5,12 @@ import type { PanelProps } from './sheet/panel-header';
 
 // The sheet brings the gesture and animation libraries, so it loads on first use. If it cannot be
 // fetched, the dialog shows the same content.
-const DragSheet = lazy(() => import('./sheet/drag-sheet').catch(() => ({ default: Dialog })));
+const Panel = lazy(() =>
+  import('./sheet/drag-sheet').then(
+    ({ DragSheet }) => ({ default: DragSheet }),
+    () => ({ default: Dialog }),
+  ),
+);
 
 /** A bottom sheet on a phone and a dialog on a wide window. For text fields, use `Dialog`. */
 export function Sheet({ open, ...panel }: PanelProps & { open: boolean; children: ReactNode }) {
@@ -14,7 +19,7 @@ export function Sheet({ open, ...panel }: PanelProps & { open: boolean; children
   if (wide) return <Dialog {...panel} />;
   return (
     <Suspense>
-      <DragSheet {...panel} />
+      <Panel {...panel} />
     </Suspense>
   );
 }

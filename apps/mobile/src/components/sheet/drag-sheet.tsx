@@ -8,11 +8,7 @@ import { Backdrop } from './backdrop';
 import { PanelHeader, type PanelProps } from './panel-header';
 
 /** The modal traps focus and closes on Escape or Back, which the sheet alone does not. */
-export default function DragSheet({
-  title,
-  onClose,
-  children,
-}: PanelProps & { children: ReactNode }) {
+export function DragSheet({ title, onClose, children }: PanelProps & { children: ReactNode }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
