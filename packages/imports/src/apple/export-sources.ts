@@ -7,14 +7,21 @@ import type { Attributes } from './xml-stream';
 
 type ExportedRecord = Sample | SleepRecord | WorkoutRecord;
 
+/**
+ * An app that runs on a watch can name it as its device, but gives its own version and not the
+ * watch's. Its readings come from the watch's sensors; its sleep and workouts are its own.
+ */
+type WatchSign = 'none' | 'sensors' | 'itself';
+
 interface Source {
   name: string;
   /** What its name, or the device on any of its records, has shown so far. */
-  watch: boolean;
+  watch: WatchSign;
   phone: boolean;
 }
 
-const WATCH_NAME = /apple watch/i;
+/** "Pillow for Apple Watch" is an app. */
+const WATCH_NAME = /(?<!\bfor )apple watch/i;
 const WATCH_DEVICE = /name:Apple\sWatch|hardware:Watch\d/;
 const PHONE_DEVICE = /name:iPhone|hardware:iPhone/;
 const DEVICE_SOFTWARE = /software:([\d.]+)/;
@@ -26,18 +33,18 @@ const MOST_WAITING = 300_000;
 /** A slice of a string keeps the whole piece of XML that it came from in memory. */
 export const detach = (slice: string): string => [...slice].join('');
 
-/**
- * Whether the watch itself wrote a record. An app that runs on the watch can name it as the device
- * of its own sleep and workouts, but gives its own version and not the watch's.
- */
-function showsWatch(record: ExportedRecord, { device, sourceVersion }: Attributes): boolean {
-  if (device === undefined || !WATCH_DEVICE.test(device)) return false;
+function watchSign({ device, sourceVersion }: Attributes): WatchSign {
+  if (device === undefined || !WATCH_DEVICE.test(device)) return 'none';
   const software = DEVICE_SOFTWARE.exec(device)?.[1];
-  return 'value' in record || !software || !sourceVersion || software === sourceVersion;
+  return !software || !sourceVersion || software === sourceVersion ? 'itself' : 'sensors';
 }
 
+const isWatchRecord = (record: ExportedRecord, sign: WatchSign) =>
+  sign === 'itself' || (sign === 'sensors' && 'value' in record);
+
 /** A phone that saves a reading for its watch is still no watch: their steps must never add up. */
-const nameOf = ({ name, watch, phone }: Source) => (watch && !phone ? APPLE_WATCH : name);
+const nameOf = (record: ExportedRecord, { name, watch, phone }: Source) =>
+  isWatchRecord(record, watch) && !phone ? APPLE_WATCH : name;
 
 /**
  * Gives each record its source, with all Apple Watches as one. A watch's sleep and resting heart
@@ -51,17 +58,18 @@ export class ExportSources {
 
   add(record: ExportedRecord, attributes: Attributes): void {
     const source = this.named(attributes.sourceName ?? '');
-    if (showsWatch(record, attributes)) {
-      source.watch = true;
+    const sign = watchSign(attributes);
+    if (isWatchRecord(record, sign)) {
+      if (source.watch !== 'itself') source.watch = sign;
       return this.pass(record, APPLE_WATCH);
     }
     source.phone ||= PHONE_DEVICE.test(attributes.device ?? '');
-    if ('type' in record && NEVER_WAITS.has(record.type)) this.pass(record, nameOf(source));
+    if ('type' in record && NEVER_WAITS.has(record.type)) this.pass(record, nameOf(record, source));
     else if (this.waiting.push([record, source]) >= MOST_WAITING) this.flush();
   }
 
   flush(): void {
-    for (const [record, source] of this.waiting) this.pass(record, nameOf(source));
+    for (const [record, source] of this.waiting) this.pass(record, nameOf(record, source));
     this.waiting = [];
   }
 
@@ -79,7 +87,8 @@ export class ExportSources {
     if (!source) {
       const key = detach(written);
       const name = decode(key).replace(/\s+/g, ' ').trim() || 'Unknown source';
-      this.byWrittenName.set(key, (source = { name, watch: WATCH_NAME.test(name), phone: false }));
+      source = { name, watch: WATCH_NAME.test(name) ? 'itself' : 'none', phone: false };
+      this.byWrittenName.set(key, source);
       checkSourceCount(this.byWrittenName.size);
     }
     return source;

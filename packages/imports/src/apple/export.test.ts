@@ -151,6 +151,22 @@ describe('sources', () => {
     expect(sources).toEqual(['Apple Watch', 'Pocket', 'Pocket']);
   });
 
+  test('an app keeps its own sleep, whatever its name and its readings say', async () => {
+    const app = { sourceName: 'Doze', sourceVersion: '6.1' };
+    const { summary } = await read(
+      exportOf(
+        pulse({ ...watch, ...app }),
+        sleep('Asleep', app),
+        sleep('Asleep', { sourceName: 'Nap for Apple Watch' }),
+      ),
+    );
+    expect(summary.sources.map(([name]) => name).sort()).toEqual([
+      'Apple Watch',
+      'Doze',
+      'Nap for Apple Watch',
+    ]);
+  });
+
   test('an app on the watch, and another wearable, stay their own sources', async () => {
     const { samples, summary } = await read(
       exportOf(
