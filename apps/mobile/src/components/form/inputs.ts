@@ -1,6 +1,6 @@
 import { numberReadings } from '@recovery/contract/rules';
 import * as z from 'zod/mini';
-import { formatNumber } from '../format/numbers';
+import { formatNumber } from '@recovery/core/format';
 
 // Schemas that turn a field's text into its value, with messages for the member.
 

@@ -1,3 +1,2 @@
 export * from './dates';
-export * from './numbers';
-export * from './times';
+export * from '@recovery/core/format';

@@ -1,5 +1,5 @@
 import type { DayScore, Night } from '@recovery/core';
-import { capitalise, formatNumber, plural } from '@/components/format/numbers';
+import { capitalise, formatNumber, plural } from '@recovery/core/format';
 
 export type Figure = 'recovery' | 'sleep';
 

@@ -1,4 +1,4 @@
-import type { Calendar } from '@recovery/core';
+import type { Calendar } from '../time/calendar';
 
 const minutesPerDay = 24 * 60;
 const twoDigits = (value: number) => String(value).padStart(2, '0');

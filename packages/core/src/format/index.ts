@@ -1,0 +1,4 @@
+// The app's screens and the server's answers write a figure the same way.
+export * from './measures';
+export * from './numbers';
+export * from './times';
