@@ -1,5 +1,6 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AccountModule } from './account/account.module';
+import { AskModule } from './ask/ask.module';
 import { AttachmentsModule } from './attachments/attachments.module';
 import { AuthModule } from './auth/auth.module';
 import { DATABASE, type Database } from './db/database';
@@ -12,6 +13,7 @@ import { StatusModule } from './status/status.module';
 @Module({
   imports: [
     AccountModule,
+    AskModule,
     AttachmentsModule,
     AuthModule,
     EntitlementsModule,

@@ -37,6 +37,11 @@ const variables = z.object({
   ATTACHMENT_QUOTA_MB: count.default(500),
   MIN_SUPPORTED_BUILD: count.default(1),
 
+  AI_BASE_URL: address.optional(),
+  AI_MODEL: text,
+  AI_API_KEY: text,
+  AI_TIMEOUT_SECONDS: count.positive().max(40).default(40),
+
   GOOGLE_WEB_CLIENT_ID: text,
   GOOGLE_IOS_CLIENT_ID: text,
   GOOGLE_ANDROID_CLIENT_ID: text,
@@ -63,6 +68,7 @@ const neededInProduction = ['DATABASE_URL', 'AUTH_SECRET', 'PROXY_HOPS'] as cons
 
 /** Setting any of the first list calls for all of both. */
 const companions: [(keyof Settings)[], (keyof Settings)[]][] = [
+  [['AI_BASE_URL', 'AI_MODEL'], []],
   [['APPLE_BUNDLE_ID', 'APPLE_ROOT_CA_FILE'], []],
   [['APPLE_API_KEY_FILE', 'APPLE_API_KEY_ID', 'APPLE_API_ISSUER_ID'], ['APPLE_BUNDLE_ID']],
   [['PLAY_PACKAGE_NAME', 'PLAY_SERVICE_ACCOUNT_FILE'], []],

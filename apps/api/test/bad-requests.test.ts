@@ -92,7 +92,7 @@ const sound = {
   deleteAttachment: { params: { key: 'a' } },
   searchFoods: { query: { q: 'egg' } },
   foodByBarcode: { params: { code: '12345670' } },
-  ask: { body: { question: 'How did I sleep?', days: [] } },
+  ask: { body: { question: 'How did I sleep?', days: [{ date: '2027-01-06' }] } },
 };
 
 test.each(

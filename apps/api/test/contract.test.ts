@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_ATTACHMENT_BYTES, routes } from '@recovery/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startStandIn } from '../src/stand-in';
+import { days, poorMorning } from './ask-days';
 import { clientFor, formWith, localReceipt, newEmail, newMember, PASSWORD, pdf } from './client';
 import { startTestServer } from './server';
 
@@ -67,13 +68,14 @@ describe.each([
     });
   });
 
-  test.each(
-    Object.keys(routes).filter((name) => !routes[name].open && !/^.ai/.test(routes[name].path)),
-  )('%s needs a token', async (name) => {
-    const input = { params: { key: 'a', code: '12345678' } };
-    expect((await call(name, input)).body.code).toBe('not_signed_in');
-    expect((await clientFor(server.url, 'made-up')(name, input)).status).toBe(401);
-  });
+  test.each(Object.keys(routes).filter((name) => !routes[name].open))(
+    '%s needs a token',
+    async (name) => {
+      const input = { params: { key: 'a', code: '12345678' } };
+      expect((await call(name, input)).body.code).toBe('not_signed_in');
+      expect((await clientFor(server.url, 'made-up')(name, input)).status).toBe(401);
+    },
+  );
 
   test('keeps units and AI consent apart', async () => {
     const member = await newMember(server.url);
@@ -161,6 +163,32 @@ describe.each([
     const member = await newMember(server.url);
     for (const content of ['<svg onload="alert(1)"/>', '']) {
       expect((await member.call('uploadAttachment', { body: formWith(content) })).status).toBe(415);
+    }
+  });
+
+  test('answers a question only with consent, and takes nothing but daily aggregates', async () => {
+    const member = await newMember(server.url);
+    const ask = (change = {}) =>
+      member.call('ask', { body: { question: 'How did I sleep?', days, ...change } });
+    await member.call('updateAccount', { body: { aiConsent: false } });
+    expect((await ask()).body.code).toBe('consent_required');
+
+    await member.call('updateAccount', { body: { aiConsent: true } });
+    const { text, usedMetrics } = (await ask()).body;
+    expect(text).toMatch(/^You slept 6h 20m.*not by a language model.*not medical advice\.$/s);
+    expect(usedMetrics).toContainEqual({ label: 'Sleep debt', value: '1h 10m' });
+    expect((await ask({ question: 'Do I have asthma?' })).body.text).toMatch(
+      /see a doctor.*not medical advice\.$/s,
+    );
+
+    for (const change of [
+      { email: member.email },
+      { days: [{ ...poorMorning, source: 'A watch' }] },
+      { days: [{ ...poorMorning, hrv: { value: 41, source: 'A watch' } }] },
+      { days: [poorMorning, poorMorning] },
+      { days: [] },
+    ]) {
+      expect((await ask(change)).body.code).toBe('invalid_request');
     }
   });
 

@@ -1,0 +1,27 @@
+import { Controller, Inject, Res } from '@nestjs/common';
+import { routes, type RouteInput, type User } from '@recovery/contract';
+import type { Response } from 'express';
+import { Member } from '../auth/auth.guard';
+import { Endpoint, Input } from '../http/endpoint';
+import { RateLimited } from '../rate-limit/rate-limited';
+import { SETTINGS, type Settings } from '../settings';
+import { answer } from './answer';
+import { modelAnswerer } from './model/model-answerer';
+
+@Controller()
+export class AskController {
+  constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
+
+  @Endpoint(routes.ask)
+  @RateLimited()
+  ask(
+    @Member() member: User,
+    @Input() { body }: RouteInput<'ask'>,
+    @Res({ passthrough: true }) response: Response,
+  ) {
+    // A member who switches sharing off hangs up, which stops the model too.
+    const hungUp = new AbortController();
+    response.once('close', () => hungUp.abort());
+    return answer(member, body, modelAnswerer(this.settings, hungUp.signal));
+  }
+}

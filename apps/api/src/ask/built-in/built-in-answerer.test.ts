@@ -1,0 +1,187 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { days, poorMorning, TODAY } from '../../../test/ask-days';
+import { builtInAnswerer } from './built-in-answerer';
+
+const draft = (question, sent = days) => builtInAnswerer.draft({ question, days: sent });
+const say = (question, sent = days) => draft(question, sent).paragraphs.join('\n');
+const withToday = (change) => [...days.slice(0, -1), { ...poorMorning, ...change }];
+
+test('explains recovery from its own parts, the largest first', () => {
+  expect(draft('Why is my recovery low?')).toEqual({
+    paragraphs: [
+      'Your recovery today is 25, which is low. Starting from 50 for a usual day:',
+      [
+        '• Resting heart rate took 12 points off: 58.5 bpm, 3.5 bpm above your usual of 55 bpm.',
+        '• HRV took 9 points off: 41 ms, 9 ms below your usual of 50 ms.',
+        '• Sleep took 5 points off: 6h 20m, 1h 10m below your usual of 7h 30m.',
+        '• Recent load added 1 point: 90, 10 below your usual of 100.',
+      ].join('\n'),
+    ],
+    used: [
+      { label: 'Recovery', value: '25' },
+      { label: 'HRV', value: '41 ms · usual 50' },
+      { label: 'Resting heart rate', value: '58.5 bpm · usual 55' },
+      { label: 'Sleep', value: '6h 20m · usual 7h 30m' },
+      { label: 'Recent load', value: '90 · usual 100' },
+    ],
+  });
+});
+
+describe.each([
+  [
+    'Resting heart rate took 12',
+    'WHY IS MY RECOVERY SO LOW',
+    'y is my recovry bad',
+    'why am i so tired',
+    'What is behind my recovery?',
+    'how is my recvoery',
+    'why is my score low',
+    'what is affecting my recovery',
+    'Am I overtraining?',
+  ],
+  [
+    'an easy day or rest.\nYour strain today is 5 so far, against a target of 15–35. To reach it, aim for 20–35 more minutes in zone 2.',
+    'How hard should I train today?',
+    'shoud i trian',
+    'Can I go for a run?',
+    'is today a rest day',
+    'am I recovered enough to lift?',
+    'what should i do today',
+    'Should I work out tonight?',
+    'my legs are sore, should I train?',
+    'I slept badly yesterday, should I still run?',
+  ],
+  [
+    'You slept 6h 20m last night, 1h 10m below your usual of 7h 30m. Your deep sleep was 1h 2m, REM sleep was 1h 20m and sleep efficiency was 91%.',
+    'How did I sleep?',
+    'how did i slep last nite',
+    'did i get enough sleep',
+    'how was last night',
+    'how did I sleep yesterday',
+    'How’s my sleep',
+    'how did I sleep tonight',
+  ],
+  [
+    'seven nights is 1h 10m. That leaves out 1 night',
+    'whats my sleep debt',
+    'am I behind on sleep?',
+  ],
+  [
+    '• Recovery: 55, up from 50.\n• Strain: 40, unchanged.\n• Sleep: 7h 20m, down from 7h 30m.',
+    'How does this week compare?',
+    'this week vs last week',
+    'how was my wek',
+    'compare with last week',
+    'summary of the last 7 days',
+  ],
+  [
+    'averaged 50.5 ms, over 30 days with a value. It has gone up: 46 ms in the first half and 55 ms in the second.',
+    'How is my HRV trending?',
+    'hvr trend',
+    'is my heart rate variability improving',
+    'average hrv this month',
+  ],
+  ['There is no clear change', 'is my resting heart rate going up?', 'rhr over the last two weeks'],
+  ['the lowest 6h 20m last night', 'what was my worst sleep this month'],
+  [
+    'step count averaged 7,500, over 14 days with a value. That includes today so far.',
+    'steps, last 14 days',
+  ],
+  ['• Steps: 8,000, unchanged.\nToday is not over', 'steps this week'],
+  [
+    '3 workouts from 31 December to 6 January, 2h 15m in all',
+    'how many workouts this week',
+    'how much did I train this week?',
+  ],
+  ['4 workouts from 24 December to 30 December', 'how many workouts did I do last week'],
+  [
+    'Your recovery yesterday was 60',
+    'recovery yesterday',
+    'why was my recovery low on tuesday',
+    'recovery on 5th of Jan',
+  ],
+  [
+    'Your HRV on Monday 4 January was 56 ms',
+    'hrv on monday',
+    'hrv two days ago',
+    'hrv on January 4',
+    'hrv the day before yesterday',
+  ],
+  [
+    '7h 30m in the night that ended yesterday',
+    'how did I sleep on Monday night',
+    'sleep the night before last',
+    'sleep 2 nights ago',
+  ],
+  ['HRV is how much the time between', 'What is HRV?', 'what does hrv mean'],
+  ['I have no figure for your blood oxygen today.', 'what is my blood oxygen'],
+  ['I can’t give general advice', 'how can I sleep better', 'how do i improve my hrv'],
+  ['I can’t see your meals', 'does alcohol hurt my recovery?', 'what should I eat'],
+  ['I can’t look ahead', 'what will my recovery be tomorrow', 'should I run tomorrow?'],
+  [
+    'I can’t place those days',
+    'how did I sleep last year',
+    'hrv in march',
+    'steps over 90 days',
+    'do I sleep more on Sundays',
+  ],
+  [
+    'I can’t answer that one',
+    'what is the capital of France',
+    'what is my vo2 max',
+    'heart rate during my run',
+    '???',
+    'constructor',
+    'wie habe ich geschlafen',
+    'what are you doing',
+  ],
+])('says “%s”', (expected, ...questions) => {
+  test.each(questions)('to “%s”', (question) => expect(say(question)).toContain(expected));
+});
+
+test('does not agree that a high recovery is low', () => {
+  const sent = withToday({ recovery: { value: 80, parts: [] } });
+  expect(say('why is my recovery low', sent)).toContain('is 80, which is high');
+});
+
+test('says what is calibrating or missing, and gives no band for it', () => {
+  const recovery = { ...poorMorning.recovery, calibrating: true };
+  const text = say(
+    'recovery',
+    withToday({ recovery, hrv: undefined, rhr: { value: 58, usual: 55 } }),
+  );
+  expect(text).toContain('is 25. It is still calibrating');
+  expect(text).toContain('above your usual so far of 55 bpm');
+  expect(text).toContain('scored without HRV');
+});
+
+test('urges no session once the target is passed', () => {
+  const change = { recovery: { value: 90, parts: [] }, plan: { state: 'passed', options: [] } };
+  const text = say('should I train', withToday(change));
+  expect(text).toContain('keep the rest of the day easy');
+  expect(text).not.toContain('hard session');
+});
+
+test('never passes old numbers off as today’s', () => {
+  const sent = [...days.slice(0, 30), { date: TODAY }];
+  expect(say('how is my recovery today', sent)).toContain('on Monday 7 December was 50');
+  expect(say('should I train', sent)).toContain('Today has no scores yet');
+  expect(say('how did I sleep', [{ date: TODAY }])).toContain('no numbers to go on');
+});
+
+test('any question about any days gets words, with no broken number', () => {
+  const words =
+    'recovery sleep debt strain steps hrv workouts train should week last 0 2 days ago trend monday night why than'.split(
+      ' ',
+    );
+  const gappy = fc.subarray(days.slice(0, -1)).map((some) => [...some, { date: TODAY }]);
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...words)), gappy, (question, sent) => {
+      const answer = draft(question.join(' '), sent);
+      expect(answer.paragraphs).not.toEqual([]);
+      expect(JSON.stringify(answer)).not.toMatch(/NaN|undefined|Infinity/);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});

@@ -1,0 +1,123 @@
+import type { DailyAggregates } from '@recovery/contract';
+import { formatNumber, type Measure, measures } from '@recovery/core/format';
+
+type Reading = NonNullable<DailyAggregates['hrv']>;
+
+interface Metric extends Measure {
+  /** What it is, in a sentence or two. */
+  about: string;
+  /** It builds up through the day, so today's is not final. */
+  running?: true;
+  nightly?: true;
+}
+
+const named = (title: string, like: Measure): Measure => ({
+  title,
+  name: title.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase()),
+  shown: like.shown,
+  format: like.format,
+});
+const duration = (title: string) => named(title, measures.sleep);
+const score = (title: string) => named(title, measures.recovery);
+
+const table = {
+  recovery: {
+    ...measures.recovery,
+    about:
+      'Recovery runs from 0 to 100. A usual day is 50, and your HRV, resting heart rate, sleep and recent load each add or take points by how far they are from your own usual.',
+  },
+  strain: {
+    ...measures.strain,
+    running: true,
+    about:
+      'Strain runs from 0 to 100. It ranks the day’s heart-rate load among your own last 90 days, and the day’s recovery sets its target.',
+  },
+  hrv: {
+    ...measures.hrv,
+    about:
+      'HRV is how much the time between your heartbeats varies. It differs a lot between people, so it is only set against your own usual. A higher one lifts recovery.',
+  },
+  rhr: {
+    ...measures.rhr,
+    about:
+      'Resting heart rate is your pulse at rest. One below your usual lifts recovery, and one above holds it back.',
+  },
+  load: { ...measures.load, about: 'Recent load is the average load of the three days before.' },
+  sleep: {
+    ...measures.sleep,
+    nightly: true,
+    about: 'Sleep is your time asleep in the night, set against your usual of the last 30 days.',
+  },
+  deep: {
+    ...duration('Deep sleep'),
+    nightly: true,
+    about:
+      'Deep sleep is the time that your watch marked as deep. Stages are estimates, and recovery does not use them.',
+  },
+  rem: {
+    ...duration('REM sleep'),
+    nightly: true,
+    about:
+      'REM sleep is the time that your watch marked as REM. Stages are estimates, and recovery does not use them.',
+  },
+  efficiency: {
+    ...score('Sleep efficiency'),
+    format: (value) => `${formatNumber(value)}%`,
+    nightly: true,
+    about: 'Sleep efficiency is the share of your time in bed that you spent asleep.',
+  },
+  consistency: {
+    ...score('Bedtime consistency'),
+    about:
+      'Bedtime consistency is 100 when your last seven bedtimes were the same, and falls as they spread.',
+  },
+  debt: {
+    ...duration('Sleep debt'),
+    about:
+      'Sleep debt adds up how far each of the last seven nights fell short of your usual. A long night does not repay it: a short night drops out after a week.',
+  },
+  stress: {
+    ...score('Stress'),
+    running: true,
+    about:
+      'Stress runs from 0 to 100. It sets your heart rate and HRV in calm waking hours against your usual, so it reflects your body and not your mood.',
+  },
+  reserve: {
+    ...score('Energy reserve'),
+    running: true,
+    about:
+      'Your energy reserve runs from 0 to 100. It charges with sleep and recovery, and drains with strain and stress.',
+  },
+  steps: {
+    ...measures.steps,
+    name: 'step count',
+    running: true,
+    about: 'Steps come from whichever device counted most in each hour, so none is counted twice.',
+  },
+  workoutMinutes: {
+    ...duration('Training time'),
+    running: true,
+    about: 'Training time is the length of your recorded workouts, without pauses.',
+  },
+  resp: {
+    ...measures.resp,
+    about: 'Breathing rate is your breaths a minute, as your watch measured them.',
+  },
+  spo2: {
+    ...measures.spo2,
+    about: 'Blood oxygen is your watch’s estimate of how much oxygen your blood carries.',
+  },
+  daytimeHr: {
+    ...measures.daytimeHr,
+    running: true,
+    about: 'Daytime heart rate is the average of your calm waking minutes.',
+  },
+} satisfies Record<string, Metric>;
+
+export type MetricName = keyof typeof table;
+export const metrics: Record<MetricName, Metric> = table;
+
+export function readingOf(day: DailyAggregates, name: MetricName): Reading | undefined {
+  const held = day[name];
+  return typeof held === 'number' ? { value: held } : held;
+}

@@ -1,0 +1,49 @@
+import type { DailyAggregates, UsedMetric } from '@recovery/contract';
+import { deviationOf, withUnit } from '@recovery/core/format';
+import { type Draft, paragraph, plainly } from '../answerer';
+import type { Days } from './days';
+import { type MetricName, metrics, readingOf } from './metrics';
+
+/** The day's values of these metrics, each with its usual, for the list under an answer. */
+export function cite(days: Days, day: DailyAggregates, ...names: MetricName[]): UsedMetric[] {
+  return names.flatMap((name) => {
+    const [metric, reading] = [metrics[name], readingOf(day, name)];
+    if (!reading) return [];
+    const usual = reading.usual === undefined ? '' : ` · usual ${metric.format(reading.usual)}`;
+    return {
+      label: days.label(metric.title, day.date),
+      value: withUnit(metric, reading.value) + usual,
+    };
+  });
+}
+
+/** ", 8 ms below your usual 50 ms", or nothing where there is no usual. */
+export function againstUsual(day: DailyAggregates, name: MetricName): string {
+  const { value = 0, usual, status } = readingOf(day, name) ?? {};
+  if (usual === undefined) return '';
+  const metric = metrics[name];
+  const { difference, size } = deviationOf(metric, { today: value, usual });
+  const yours = status ? 'your usual' : 'your usual so far';
+  if (size === 0) return `, the same as ${yours}`;
+  const side = difference > 0 ? 'above' : 'below';
+  return `, ${withUnit(metric, size)} ${side} ${yours} of ${withUnit(metric, usual)}`;
+}
+
+export const withinRange = (day: DailyAggregates, name: MetricName) =>
+  readingOf(day, name)?.status === 'usual' && 'That is within your usual range.';
+
+/** One metric on one day. */
+export function describeReading(days: Days, day: DailyAggregates, name: MetricName): Draft {
+  const [metric, reading] = [metrics[name], readingOf(day, name)];
+  const when = metric.nightly ? days.night(day.date) : days.when(day.date);
+  if (!reading) return plainly(`I have no figure for your ${metric.name} ${when}.`);
+  const verb = metric.nightly ? 'was' : days.is(day.date);
+  const soFar = metric.running && day.date === days.today ? ' so far' : '';
+  const value = withUnit(metric, reading.value) + againstUsual(day, name);
+  return {
+    paragraphs: [
+      paragraph(`Your ${metric.name} ${when}${soFar} ${verb} ${value}.`, withinRange(day, name)),
+    ],
+    used: cite(days, day, name),
+  };
+}

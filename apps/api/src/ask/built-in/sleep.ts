@@ -1,0 +1,37 @@
+import type { DailyAggregates } from '@recovery/contract';
+import { formatDuration, formatList, plural } from '@recovery/core/format';
+import { type Draft, paragraph } from '../answerer';
+import type { Days } from './days';
+import { metrics } from './metrics';
+import { againstUsual, cite, describeReading, withinRange } from './reading';
+
+export function describeDebt(days: Days, day: DailyAggregates): Draft {
+  const { debt, missingNights, date } = day;
+  if (debt === undefined) return describeReading(days, day, 'debt');
+  const nights =
+    date === days.today ? 'the last seven nights' : `the seven nights to ${days.date(date)}`;
+  const total = `Your sleep debt over ${nights} ${days.is(date)} ${formatDuration(debt)}.`;
+  const gaps =
+    !!missingNights && `That leaves out ${plural(missingNights, 'night')} with no record.`;
+  return { paragraphs: [paragraph(total, gaps)], used: cite(days, day, 'debt') };
+}
+
+export function describeSleep(days: Days, day: DailyAggregates): Draft {
+  const { sleep, sleepEstimated, date } = day;
+  if (!sleep) return describeReading(days, day, 'sleep');
+  const details = (['deep', 'rem', 'efficiency'] as const).flatMap((name) =>
+    day[name] === undefined ? [] : `${metrics[name].name} was ${metrics[name].format(day[name])}`,
+  );
+  return {
+    paragraphs: [
+      paragraph(
+        `You slept ${formatDuration(sleep.value)} ${days.night(date)}${againstUsual(day, 'sleep')}.`,
+        withinRange(day, 'sleep'),
+        sleepEstimated && 'It is estimated from your time in bed.',
+        details.length > 0 && `Your ${formatList(details)}.`,
+      ),
+      ...describeDebt(days, day).paragraphs,
+    ],
+    used: cite(days, day, 'sleep', 'deep', 'rem', 'efficiency', 'debt'),
+  };
+}
