@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function AskRoute() {
-  return <Screen title="Ask" />;
-}
+export { AskScreen as default } from '@/features/ask/ask-screen';

@@ -5,6 +5,7 @@ import { useAccountState } from '../account/account-state';
 import { UserContext } from '../account/session';
 import { followOtherTabs, loseSession } from '../account/sign-in-out';
 import { useAccountSync } from '../account/use-account-sync';
+import { useClearPendingQuestions } from '../ask/use-clear-pending';
 import { useAccess } from '../billing/use-access';
 import { Companions } from '../shell/companions';
 import { StorageProvider } from '../storage/storage-provider';
@@ -31,6 +32,7 @@ function AccessGates({ children }: { children: ReactNode }) {
   const healthAsked = useAccountState((state) => state.healthAsked);
   const subscribed = useAccess();
   useAccountSync();
+  useClearPendingQuestions();
   if (!healthAsked) return <HealthScreen />;
   if (!subscribed) return <PaywallScreen />;
   return (

@@ -1,0 +1,102 @@
+import { startStandIn } from '@recovery/api/stand-in';
+import { askRequest } from '@recovery/contract';
+import { measures, withUnit } from '@recovery/core/format';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createApi } from '@/platform/api/client';
+import { testDatabase } from '../../../test/database';
+import { asImport, EVENING, member, testSession } from '../../../test/health-session';
+import { metrics, trendOf } from '../trends/trend';
+import { clearUnanswered, readExchanges, saveAnswer, saveQuestion } from './chat-store';
+import { sendQuestion } from './send-question';
+
+let server;
+beforeEach(async () => void (server = await startStandIn()));
+afterEach(() => server.stop());
+
+async function asker({ days = 20, recordedUntil = EVENING, aiConsent = true } = {}) {
+  const session = await testSession();
+  if (days > 0) await session.importRecords(asImport(member(days, recordedUntil)));
+  await session.updateProfile({ aiConsent });
+  const { user, ...held } = server.signIn();
+  const tokens = { read: async () => ({ ...held, accountId: user.id }) };
+  const api = createApi({ baseUrl: server.url, tokens, accountId: user.id });
+  const { signal } = new AbortController();
+  return { session, ask: (text) => sendQuestion(text, { api, session, signal, now: EVENING }) };
+}
+
+test('nothing is sent without consent', async () => {
+  const { ask } = await asker({ aiConsent: false });
+  expect(await ask('How did I sleep?')).toBeNull();
+  expect(server.log).toEqual([]);
+});
+
+test('consent withdrawn while the totals are being read sends nothing', async () => {
+  const { ask, session } = await asker();
+  const reply = ask('How did I sleep?');
+  session.state.setState(({ profile }) => ({ profile: { ...profile, aiConsent: false } }));
+  expect(await reply).toBeNull();
+  expect(server.log).toEqual([]);
+});
+
+test('withdrawing consent hangs up a pending question', async () => {
+  const { ask, session } = await asker();
+  server.fault('ask', 'slow', { delayMs: 60_000 });
+  const reply = ask('How did I sleep?');
+  await vi.waitUntil(() => server.log.length > 0, 10_000);
+  await session.updateProfile({ aiConsent: false });
+  expect(await reply).toBeNull();
+  expect(server.log).toHaveLength(1);
+});
+
+test('the only text that travels is the question, dates and fixed words', async () => {
+  const { ask } = await asker({ days: 70 });
+  await ask('How did I sleep?');
+  const { body } = server.requestsTo('ask').at(-1);
+  expect(askRequest.parse(body).days).toHaveLength(60);
+  const texts = JSON.stringify(body.days).match(/(?<=:")[^"]*/g);
+  const fixed =
+    /^(\d{4}-\d\d-\d\d|usual|above|below|hrv|rhr|sleep|load|limit|reached|passed|outOfReach)$/;
+  expect(texts.filter((text) => !fixed.test(text))).toEqual([]);
+});
+
+test('answers give the figures that the screens show', async () => {
+  const { ask, session } = await asker({ days: 70 });
+  const scores = await session.scores();
+  const today = scores.at(-1);
+  const { text } = await ask('Why is my recovery low?');
+  const points = [...text.matchAll(/(added|took) (\d+)/g)].map(([, verb, size]) =>
+    verb === 'took' ? -size : +size,
+  );
+  expect(text).toContain(`today is ${today.recovery},`);
+  expect(points.reduce((total, one) => total + one, 50)).toBe(today.recovery);
+  for (const name of Object.keys(metrics)) {
+    for (const length of [14, 30, 60]) {
+      const { average } = trendOf(name, scores, today.date, length);
+      const { usedMetrics } = await ask(`${name} over ${length} days`);
+      expect(usedMetrics[0].value).toBe(withUnit(measures[name], average));
+    }
+  }
+});
+
+test('an old export is answered by its own dates, and no data by an admission', async () => {
+  const old = await asker({ recordedUntil: Date.parse('2026-09-01T19:00:00Z') });
+  expect((await old.ask('How is my recovery?')).text).toContain('on Tuesday 1 September was');
+  const empty = await asker({ days: 0 });
+  expect((await empty.ask('How is my recovery?')).text).toContain('no numbers to go on');
+});
+
+test('the chat keeps its order and one answer a question, and clears only what is pending', async () => {
+  const db = await testDatabase();
+  const [first, second] = ['z', 'a'].map((id) => ({ id, text: id }));
+  await saveQuestion(db, first, 2000);
+  await saveQuestion(db, second, 1000);
+  await saveAnswer(db, first, { text: 'One', usedMetrics: [] }, 3000);
+  await saveAnswer(db, first, { text: 'Two', usedMetrics: [] }, 4000);
+  const answered = { question: first, answer: { text: 'One' } };
+  expect(await readExchanges(db, 10)).toMatchObject([
+    answered,
+    { question: second, answer: undefined },
+  ]);
+  await clearUnanswered(db);
+  expect(await readExchanges(db, 10)).toMatchObject([answered]);
+});

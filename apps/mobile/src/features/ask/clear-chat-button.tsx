@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { SaveFailure } from '@/components/save-failure';
+import type { useChat } from './use-chat';
+
+export function ClearChatButton({ clearing }: Pick<ReturnType<typeof useChat>, 'clearing'>) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Clear" aria-label="Clear chat" variant="text" onPress={() => setOpen(true)} />
+      <ConfirmDialog
+        open={open}
+        danger
+        title="Clear this chat?"
+        message="Every question and answer is removed from this device. The server keeps none."
+        confirmLabel="Clear"
+        busy={clearing.isPending}
+        onConfirm={() => clearing.mutate()}
+        onCancel={() => setOpen(false)}
+      >
+        <SaveFailure error={clearing.error} />
+      </ConfirmDialog>
+    </>
+  );
+}

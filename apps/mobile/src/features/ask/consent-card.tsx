@@ -1,0 +1,38 @@
+import { ASK_DAYS } from '@recovery/contract/rules';
+import { useMutation } from '@tanstack/react-query';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { SaveFailure } from '@/components/save-failure';
+import { Text } from '@/components/text';
+import { flexible } from '@/theme';
+import { useUpdateProfile } from '../profile/use-profile';
+
+export function ConsentCard({ onAllowed, onDeclined }: { onAllowed(): void; onDeclined(): void }) {
+  const update = useMutation({ mutationFn: useUpdateProfile(), onSuccess: onAllowed });
+  return (
+    <Card testID="consent-card">
+      <Text variant="heading" heading={2}>
+        Share your numbers to get an answer?
+      </Text>
+      <Text color="textSecondary" role="status">
+        Your question goes to our server’s AI service with up to {ASK_DAYS} days of daily totals:
+        your scores, sleep, HRV, heart rate, breathing rate, blood oxygen, steps and workout time.
+      </Text>
+      <Text color="textSecondary">
+        It never gets your name, email, devices, meals, journal or blood results. You can switch
+        this off in Settings at any time.
+      </Text>
+      <SaveFailure error={update.error} />
+      <Row wrap>
+        <Button label="Not now" variant="secondary" onPress={onDeclined} style={flexible(110)} />
+        <Button
+          label="Allow"
+          busy={update.isPending}
+          onPress={() => update.mutate({ aiConsent: true })}
+          style={flexible(110)}
+        />
+      </Row>
+    </Card>
+  );
+}

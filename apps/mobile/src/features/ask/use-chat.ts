@@ -1,0 +1,53 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef } from 'react';
+import { useStoredMutation } from '@/db/use-database';
+import { useApi } from '@/platform/api';
+import { useHealthSession } from '../health/session-context';
+import { CHAT, clearChat, type Question, saveAnswer, saveQuestion } from './chat-store';
+import { sendQuestion } from './send-question';
+
+/** Asking, one question at a time. A question is stored before it is sent, and never sent unasked. */
+export function useChat() {
+  const api = useApi();
+  const session = useHealthSession();
+  const inFlight = useRef<AbortController>(null);
+  useEffect(() => () => inFlight.current?.abort(), []);
+
+  const answering = useStoredMutation(CHAT, async (db, question: Question) => {
+    const { signal } = (inFlight.current = new AbortController());
+    const reply = await sendQuestion(question.text, { api, session, signal, now: Date.now() });
+    if (reply) await saveAnswer(db, question, reply, Date.now());
+  });
+  const saving = useStoredMutation(CHAT, (db, question: Question) =>
+    saveQuestion(db, question, Date.now()),
+  );
+  const clearing = useStoredMutation(CHAT, (db) => {
+    inFlight.current?.abort();
+    return clearChat(db);
+  });
+
+  /** Settles once the question is stored, without waiting for its answer. */
+  async function ask(text: string) {
+    const question = { id: randomUUID(), text };
+    await saving.mutateAsync(question);
+    answering.mutate(question);
+  }
+
+  /** How a question without an answer stands. */
+  function progressOf({ id }: Question) {
+    const isLatestTry = answering.variables?.id === id;
+    const starting = saving.variables?.id === id && saving.isPending;
+    return {
+      waiting: starting || (isLatestTry && answering.isPending),
+      error: isLatestTry ? answering.error : null,
+    };
+  }
+
+  return {
+    ask,
+    retry: answering.mutate,
+    progressOf,
+    clearing,
+    busy: saving.isPending || answering.isPending,
+  };
+}
