@@ -39,11 +39,14 @@ describe.each([
     'why is my score low',
     'what is affecting my recovery',
     'Am I overtraining?',
+    'I trained hard yesterday, why is my recovery low',
   ],
   [
     'an easy day or rest.\nYour strain today is 5 so far, against a target of 15–35. To reach it, aim for 20–35 more minutes in zone 2.',
     'How hard should I train today?',
     'shoud i trian',
+    'am I ready?',
+    'go hard or easy',
     'Can I go for a run?',
     'is today a rest day',
     'am I recovered enough to lift?',
@@ -53,7 +56,7 @@ describe.each([
     'I slept badly yesterday, should I still run?',
   ],
   [
-    'You slept 6h 20m last night, 1h 10m below your usual of 7h 30m. Your deep sleep was 1h 2m, REM sleep was 1h 20m and sleep efficiency was 91%.',
+    'You slept 6h 20m last night, 1h 10m below your usual of 7h 30m. That is outside your usual range. Your deep sleep was 1h 2m, REM sleep was 1h 20m and sleep efficiency was 91%.',
     'How did I sleep?',
     'how did i slep last nite',
     'did i get enough sleep',

@@ -29,8 +29,10 @@ export function againstUsual(day: DailyAggregates, name: MetricName): string {
   return `, ${withUnit(metric, size)} ${side} ${yours} of ${withUnit(metric, usual)}`;
 }
 
-export const withinRange = (day: DailyAggregates, name: MetricName) =>
-  readingOf(day, name)?.status === 'usual' && 'That is within your usual range.';
+export function rangeNote(day: DailyAggregates, name: MetricName) {
+  const status = readingOf(day, name)?.status;
+  return status && `That is ${status === 'usual' ? 'within' : 'outside'} your usual range.`;
+}
 
 /** One metric on one day. */
 export function describeReading(days: Days, day: DailyAggregates, name: MetricName): Draft {
@@ -42,7 +44,7 @@ export function describeReading(days: Days, day: DailyAggregates, name: MetricNa
   const value = withUnit(metric, reading.value) + againstUsual(day, name);
   return {
     paragraphs: [
-      paragraph(`Your ${metric.name} ${when}${soFar} ${verb} ${value}.`, withinRange(day, name)),
+      paragraph(`Your ${metric.name} ${when}${soFar} ${verb} ${value}.`, rangeNote(day, name)),
     ],
     used: cite(days, day, name),
   };

@@ -3,7 +3,7 @@ import { formatDuration, formatList, plural } from '@recovery/core/format';
 import { type Draft, paragraph } from '../answerer';
 import type { Days } from './days';
 import { metrics } from './metrics';
-import { againstUsual, cite, describeReading, withinRange } from './reading';
+import { againstUsual, cite, describeReading, rangeNote } from './reading';
 
 export function describeDebt(days: Days, day: DailyAggregates): Draft {
   const { debt, missingNights, date } = day;
@@ -26,7 +26,7 @@ export function describeSleep(days: Days, day: DailyAggregates): Draft {
     paragraphs: [
       paragraph(
         `You slept ${formatDuration(sleep.value)} ${days.night(date)}${againstUsual(day, 'sleep')}.`,
-        withinRange(day, 'sleep'),
+        rangeNote(day, 'sleep'),
         sleepEstimated && 'It is estimated from your time in bed.',
         details.length > 0 && `Your ${formatList(details)}.`,
       ),

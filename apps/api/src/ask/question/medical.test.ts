@@ -32,6 +32,8 @@ describe.each([
     'pulled a hamstring',
     'can I train while pregnant',
     'shin splints',
+    'my back is killing me',
+    'my oxygen is 85, is that bad',
     'should I stop my medicaton',
   ],
   [

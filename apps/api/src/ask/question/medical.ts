@@ -7,7 +7,7 @@ const bodyPart =
 
 const crisis = anyOf(
   'suicid\\w+|self ?harm\\w*|(?:kill|killing|harm|harming) myself|end (?:my life|it all)',
-  '(?:want to|wanna|going to) (?:die|hurt myself)|dont want to (?:live|be alive|wake up)|better off dead',
+  '(?:want to|wanna|going to) (?:die|hurt myself)|dont want to (?:live|be alive|wake up)|better off dead|feel like dying',
 );
 
 const emergency = anyOf(
@@ -28,6 +28,8 @@ const symptoms = anyOf(
   'short(?:ness)? of breath|breathless\\w*|palpitations?|irregular (?:heart\\w*|pulse|rhythm)',
   `(?:heart|heartbeat|pulse)${near}(?:racing|races|flutter\\w*|skip\\w*|pounding|irregular)`,
   `${bodyPart} (?:\\w+ )?(?:hurts?|hurting)(?! my| recovery| sleep)|(?:it|still) hurts(?! my)`,
+  `${bodyPart} (?:is|are) killing me|hurts? all over|everything hurts|(?:missed|late) periods?|periods? (?:is late|stopped)`,
+  `chest (?:is |feels )?sore|sore chest|oxygen${near}(?:[78]\\d|9[0-2]|bad|too low)`,
   `(?:hurt|broke|tore|pulled|twisted|strained) (?:my|a|an) (?:left |right |lower )?${bodyPart}(?! rate)`,
   'sick(?! of)|(?<!^|think |guess |tomorrow |today |so |and |if |when )ill|illness|unwell|coming down with',
   '(?:a|this|my) cold(?! plunge| shower| bath| room| day| swim| water| night| morning| run)',

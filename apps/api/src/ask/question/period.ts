@@ -27,7 +27,7 @@ const unplaced = anyOf(
 const trending = anyOf(
   'trend\\w*|lately|recently|over time|average|improving|improved|changing|changed|progress\\w*|months?|monthly',
   '(?:getting|going|gone) (?:better|worse|up|down|higher|lower)|rising|falling|dropping|been|usually',
-  'best|worst|highest|lowest|longest|shortest|hardest',
+  'best|worst|highest|lowest|longest|shortest|hardest|too (?:much|little)',
 );
 
 function countedPeriod(words: string, today: string): Period | undefined {
@@ -67,6 +67,8 @@ function namedDate(words: string, today: string): string | undefined {
 export function periodOf(words: string, today: string): Period {
   const daysAgo = (days: number): Period => ({ kind: 'day', date: shiftDate(today, -days) });
   if (future.test(words)) return { kind: 'future' };
+  // "I trained hard yesterday, why is my recovery low?" is about today.
+  if (/\byesterday\b.* why (?:is|am)\b/.test(words)) return { kind: 'latest' };
   const date = namedDate(words, today);
   if (date) return { kind: 'day', date };
   if (unplaced.test(words)) return { kind: 'unknown' };

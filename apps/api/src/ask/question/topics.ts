@@ -16,7 +16,7 @@ const metricWords: [MetricName, RegExp][] = [
   [
     'workoutMinutes',
     anyOf(
-      'workouts|sessions|trained|exercised|worked out|(?:did|have) i (?:been )?(?:train|exercis|work\\w* ?out)\\w*',
+      'workouts|sessions|(?<!^i )(?:trained|exercised|worked out)|(?:did|have) i (?:been )?(?:train|exercis|work\\w* ?out)\\w*',
     ),
   ],
   ['strain', anyOf('strain|(?:training )?load|effort|target')],
@@ -42,7 +42,7 @@ const activity =
 export const intents = {
   plan: anyOf(
     `(?:(?:should|shall|can|could) i|i should|(?:ok|okay|safe|enough) (?:to|for)|ready|good day|do i need)(?: \\w+){0,5} (?:${activity})`,
-    'how hard(?! did| was| have)|rest day|(?:train|rest|workout) or|^(?:train|rest|workout) today|what (?:should|shall|can) i do(?: today)?$',
+    'how hard(?! did| was| have)|rest day|am i ready|hard or easy|easy or hard|(?:train|rest|workout) or|^(?:train|rest|workout) today|what (?:should|shall|can) i do(?: today)?$',
   ),
   target: anyOf('targets?'),
   meaning: anyOf(
@@ -51,14 +51,14 @@ export const intents = {
   ),
   advice: anyOf(
     'how (?:can|do|could|should|to)(?: \\w+){0,3} (?:improve|raise|increase|boost|lower|reduce|fix|better|faster|more)',
-    'tips?|advice|(?:go|get) to (?:bed|sleep)|(?:what|do) to improve',
+    'tips?|advice|(?:go|get) to (?:bed|sleep)|cant sleep|sleep do i need|(?:what|do) to improve',
   ),
   comparison: anyOf('compare\\w*|than|vs|versus|against|since|from'),
   feeling: anyOf(
     'tired|sleepy|exhausted|fatigued?|drained|sluggish|flat|sore|run down|over ?train\\w*|my score',
   ),
   training: anyOf('train|training|work ?out|exercise'),
-  night: anyOf('nights?'),
+  night: anyOf('nights?|bed'),
   overview: anyOf(
     'how am i|hows? (?:is |was |did )?(?:my (?:day|week|month|body)|today|yesterday|this|last|it)|how did i do|summar\\w+|overview|scores|numbers|am i doing|compare\\w*|trends?|this week',
   ),
