@@ -6,13 +6,14 @@ import { members } from './support/members';
 import { expect, test } from './support/test';
 
 const box = (page: Page) => page.getByLabel('Your question');
+const send = (page: Page) => button(page, /^Send$/);
 const answers = (page: Page) => page.getByTestId('answer');
 const questions = (page: Page) => page.getByTestId('question');
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function ask(page: Page, question: string) {
   await box(page).fill(question);
-  await button(page, 'Send').click();
+  await send(page).click();
 }
 
 /** A member who has allowed sharing and has had one answer. */
@@ -115,7 +116,7 @@ test('a question pending at a restart waits to be sent again', async ({ app, pag
   await expect.poll(() => app.server.requestsTo('ask')).toHaveLength(1);
   await page.reload();
   await expect(page.getByText('This question has no answer yet.')).toBeVisible();
-  await button(page, 'Try again').click();
+  await button(page, 'Resend').click();
   await expect(answers(page)).toHaveCount(2);
   await expect(questions(page)).toHaveCount(2);
   expect(app.server.requestsTo('ask')).toHaveLength(2);
@@ -140,11 +141,11 @@ test('a server that is slow, down or senseless gets a retry message, and one ans
   } as const;
   for (const [fault, message] of Object.entries(messages)) {
     app.server.fault('ask', fault as keyof typeof messages);
-    await button(page, 'Try again').click();
+    await button(page, 'Resend').click();
     await expect(page.getByRole('alert')).toContainText(message);
   }
   app.server.clearFaults();
-  await button(page, 'Try again').click();
+  await button(page, 'Resend').click();
   await expect(answers(page)).toHaveCount(2);
   await expect(questions(page)).toHaveCount(2);
 });
@@ -164,10 +165,10 @@ test('offline, or empty or too long, a question stays in the box', async ({
   await expect(page.getByText('You are offline. Ask needs a connection.')).toBeVisible();
   await box(page).fill('How did I sleep?');
   await page.keyboard.press('Enter');
-  await expect(button(page, 'Send')).toBeDisabled();
+  await expect(send(page)).toBeDisabled();
   await screenshots(page, 'ask-offline');
   await context.setOffline(false);
-  await button(page, 'Send').click();
+  await send(page).click();
   await expect(questions(page)).toHaveText(['What is HRV?', 'How did I sleep?']);
   await expect(answers(page)).toHaveCount(2);
   expect(app.server.requestsTo('ask')).toHaveLength(1);

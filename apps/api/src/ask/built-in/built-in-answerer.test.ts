@@ -143,6 +143,11 @@ describe.each([
   test.each(questions)('to “%s”', (question) => expect(say(question)).toContain(expected));
 });
 
+test('defines a metric only when that is the question', () => {
+  expect(say('What is behind my recovery?')).toMatch(/^Your recovery today/);
+  expect(say('What is recovery?')).toMatch(/^Recovery runs from 0 to 100/);
+});
+
 test('does not agree that a high recovery is low', () => {
   const sent = withToday({ recovery: { value: 80, parts: [] } });
   expect(say('why is my recovery low', sent)).toContain('is 80, which is high');

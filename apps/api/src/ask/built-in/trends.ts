@@ -22,6 +22,9 @@ const finalPoints = (days: Days, span: DailyAggregates[], name: MetricName) =>
 
 const valuesOf = (points: { value: number }[]) => points.map(({ value }) => value);
 
+const averageLabel = (days: Days, span: DailyAggregates[], name: MetricName) =>
+  days.label(`${metrics[name].title}, ${span.length}-day average`, span.at(-1)!.date);
+
 function varianceOfMean(values: number[]): number {
   const centre = mean(values);
   return sum(values.map((value) => (value - centre) ** 2)) / (values.length - 1) / values.length;
@@ -68,7 +71,7 @@ export function describeTrend(days: Days, span: DailyAggregates[], name: MetricN
           `The highest was ${at(ranked.at(-1)!)}, and the lowest ${at(ranked[0]!)}.`,
       ),
     ],
-    used: [{ label: `${metric.title}, ${span.length}-day average`, value: average }],
+    used: [{ label: averageLabel(days, span, name), value: average }],
   };
 }
 
@@ -82,7 +85,7 @@ export function compareSpans(days: Days, span: DailyAggregates[], names: MetricN
     );
     if (now.length === 0) return [];
     const value = withUnit(metric, mean(now));
-    const label = `${metric.title}, ${span.length}-day average`;
+    const label = averageLabel(days, span, name);
     if (then.length === 0) {
       return {
         name,

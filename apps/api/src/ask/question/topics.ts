@@ -46,7 +46,7 @@ export const intents = {
   ),
   target: anyOf('targets?'),
   meaning: anyOf(
-    '^(?:what is|whats|what are|define) (?!my|the|todays|yesterdays|a good|wrong|going|up|\\w+ing my)\\w+(?: \\w+){0,2}$',
+    '^(?:what is|whats|what are|define) (?!.*\\b(?:my|todays?|yesterdays?|now)\\b)\\w+(?: \\w+){0,2}$',
     'means?|calculated?|scored|worked out$|computed|measured|how does(?: \\w+){1,3} work',
   ),
   advice: anyOf(

@@ -20,8 +20,8 @@ export function ConsentCard({ onAllowed, onDeclined }: { onAllowed(): void; onDe
         your scores, sleep, HRV, heart rate, breathing rate, blood oxygen, steps and workout time.
       </Text>
       <Text color="textSecondary">
-        It never gets your name, email, devices, meals, journal or blood results. You can switch
-        this off in Settings at any time.
+        Your name, email, devices, meals, journal and blood results are never part of it. You can
+        switch this off in Settings at any time.
       </Text>
       <SaveFailure error={update.error} />
       <Row wrap>

@@ -35,7 +35,7 @@ function NoAnswer({ waiting, error, onRetry }: Progress) {
     <Notice
       tone={error ? 'error' : 'info'}
       message={explained ? error.message : 'This question has no answer yet.'}
-      action={onRetry && { label: 'Try again', onPress: onRetry }}
+      action={onRetry && { label: 'Resend', onPress: onRetry }}
     />
   );
 }
