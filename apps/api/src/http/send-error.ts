@@ -18,7 +18,7 @@ function refusalFor(error: unknown): Refusal | undefined {
 }
 
 /** A message can quote a query's values, so only the kind of error and its place are logged. */
-function describeFault(error: unknown): string {
+export function describeFault(error: unknown): string {
   if (!(error instanceof Error)) return 'unknown error';
   const { code } = (error.cause ?? error) as { code?: unknown };
   const frames = error.stack?.split(error.message).at(-1)?.trimEnd() ?? '';
