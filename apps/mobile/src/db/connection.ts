@@ -3,10 +3,12 @@ import type { Connection } from './database';
 import { claimStorage } from './claim-storage';
 
 // The browser's file system has no shared memory, so write-ahead logging needs exclusive locking.
+// The log is kept short because a launch after a kill, which is most launches, reads all of it.
 const settings = `
   pragma locking_mode = exclusive;
   pragma journal_mode = wal;
-  pragma journal_size_limit = 4000000;
+  pragma wal_autocheckpoint = 250;
+  pragma journal_size_limit = 1000000;
   pragma synchronous = normal;
   pragma temp_store = memory;
   pragma secure_delete = fast;
