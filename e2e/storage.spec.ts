@@ -1,40 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { sampleHealthFile } from '@recovery/imports/sample';
 import { button, heading } from './support/gates';
-import { chooseFile, expectImported, fileOf } from './support/import-health';
+import { chooseFile, expectImported, importHealth } from './support/import-health';
 import { expectAccessible, screenshots } from './support/looks';
 import { signedInStorage } from './support/signed-in-storage';
-import { failAtNextLaunch, freezeAt } from './support/sqlite-worker';
+import { freezeAt } from './support/sqlite-worker';
+import { cards, fileWith, member, now, storedDay, zone } from './support/stored-day';
 import { expect, test } from './support/test';
-
-const zone = 'Europe/London';
-const now = Date.parse('2026-12-16T19:10:00Z');
-const healthOf = (days, seed = 1) => sampleHealthFile({ now, days, zone, seed });
-const fileWith = (days, seed?) => fileOf('health.json', JSON.stringify(healthOf(days, seed)));
-const member = { health: healthOf(20), now, zone };
-
-const cards = (page) => page.getByTestId(/^(recovery|strain|sleep|reserve|stress)-card$/);
-
-/** A finished day's figures after a fresh load, which the running clock cannot move. */
-async function storedDay(page) {
-  await page.goto('/?date=2026-12-14');
-  await expect(cards(page)).toHaveCount(5);
-  return cards(page).allInnerTexts();
-}
-
-async function download(page, name) {
-  const started = page.waitForEvent('download');
-  await button(page, name).click();
-  return (await started).path();
-}
-
-async function restore(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Restore from a file').click();
-  await (await chooser).setFiles(file);
-  await page.getByRole('dialog').getByRole('button', { name: 'Replace' }).click();
-}
 
 test('a second tab waits, and opens by itself when the first closes', async ({ app, page }) => {
   await app.start(member);
@@ -77,6 +48,18 @@ test('a kill while an import is stored keeps the old data, and one while it is s
   await chooseFile(page, fileWith(70, 2));
   await expectImported(page);
   expect(await storedDay(page)).toEqual(caughtUp);
+});
+
+test('a kill while sample data is synced leaves no half of it', async ({ app, page }) => {
+  await app.start({ now, zone, path: '/import' });
+  const { frozen } = await freezeAt(page, Array(8).fill('insert into "packs"'));
+  await button(page, 'Try sample data').click();
+  await frozen();
+
+  await page.goto('/');
+  await expect(button(page, 'Grant access')).toBeVisible();
+  await importHealth(page, 'sample');
+  await storedDay(page);
 });
 
 test('a setting that was saved just before a kill is kept, and scores follow it', async ({
@@ -128,106 +111,6 @@ test('full storage refuses an import by name and loses nothing', async ({ app, p
   await chooseFile(page, fileWith(400, 2));
   await expectImported(page);
   expect(await storedDay(page)).not.toEqual(before);
-});
-
-test('a failure at start-up offers an export that restores, and a retry', async ({ app, page }) => {
-  await app.start(member);
-  const before = await storedDay(page);
-  await failAtNextLaunch(page, '"birth_year"');
-  await page.goto('/settings');
-  await expect(page.getByRole('alert')).toContainText('Your data did not open');
-  await expectAccessible(page);
-  await screenshots(page, 'start-up-failure');
-  const rescued = await download(page, 'Export my data');
-
-  await button(page, 'Try again').click();
-  await restore(page, rescued);
-  await expect(page.getByText('Your data has been restored.')).toBeVisible();
-  expect(await storedDay(page)).toEqual(before);
-});
-
-test('an export brings everything back, and a cut-off one changes nothing', async ({
-  app,
-  page,
-}) => {
-  await app.start(member);
-  const before = await storedDay(page);
-  await page.goto('/settings');
-  const saved = await readFile(await download(page, 'Export all data'));
-  await page.goto('/import');
-  await chooseFile(page, fileWith(30, 2));
-  await expectImported(page);
-  const replaced = await storedDay(page);
-  expect(replaced).not.toEqual(before);
-
-  await page.goto('/settings');
-  await restore(page, fileOf('backup.jsonl', saved.subarray(0, saved.length / 2)));
-  await expect(page.getByRole('alert')).toContainText(/cut off .* Your data is unchanged/);
-  await expectAccessible(page);
-  await screenshots(page, 'restore-refused', { height: 1700 });
-  expect(await storedDay(page)).toEqual(replaced);
-
-  await page.goto('/settings');
-  await restore(page, fileOf('backup.jsonl', saved));
-  await expect(page.getByText('Your data has been restored.')).toBeVisible();
-  expect(await storedDay(page)).toEqual(before);
-});
-
-test('an open app follows midnight, the morning and a clock that is set back', async ({
-  app,
-  page,
-}) => {
-  await app.start({ health: 'sample', now, zone });
-  const main = page.getByRole('main');
-  await expect(main).toContainText('Wed 16 December');
-  const sleep = page.getByTestId('sleep-duration');
-  const wednesdaysSleep = await sleep.innerText();
-
-  await app.setNow('2026-12-17T00:01:00Z');
-  await expect(heading(page, 'Yesterday')).toBeVisible();
-  await expect(sleep).toHaveText(wednesdaysSleep);
-
-  await app.setNow('2026-12-17T10:00:00Z');
-  await expect(main).toContainText('Thu 17 December');
-  await expect(sleep).not.toHaveText(wednesdaysSleep);
-
-  await app.setNow(now);
-  await expect(main).toContainText('Wed 16 December');
-  await expect(sleep).toHaveText(wednesdaysSleep);
-});
-
-test('a new zone moves today and leaves past days as they were', async ({ app, page }) => {
-  await app.start(member);
-  const before = await storedDay(page);
-  await page.goto('/');
-  await expect(heading(page, 'Today')).toBeVisible();
-
-  await app.setZone('Asia/Tokyo');
-  await app.foreground();
-  await expect(async () => {
-    await app.setNow(await page.evaluate(() => Date.now() + 16 * 60_000));
-    await expect(heading(page, 'Yesterday')).toBeVisible({ timeout: 3000 });
-  }).toPass({ timeout: 20_000 });
-  expect(await storedDay(page)).toEqual(before);
-});
-
-test('a late record says what changed in a score that was seen', async ({ app, page }) => {
-  await app.start(member);
-  await expect(page.getByTestId('recovery-score')).toBeVisible();
-  const { sleep } = member.health;
-  const night = sleep.filter(({ stage, end }) => stage !== 'inBed' && end > '2026-12-15T20');
-  const { start: end, source } = night[0];
-  const start = new Date(Date.parse(end) - 38 * 60_000).toISOString();
-  const later = { ...member.health, sleep: [...sleep, { stage: 'light', source, start, end }] };
-
-  await page.goto('/import');
-  await chooseFile(page, fileOf('health.json', JSON.stringify(later)));
-  await expectImported(page);
-  await page.goto('/score/recovery');
-  await expect(page.getByTestId('score-changes')).toContainText(
-    /\d+ → \d+ at 19:1\d.*Apple Watch added 38 minutes/s,
-  );
-  await screenshots(page, 'score-changed', { height: 1500 });
 });
 
 test('a launch waits for files that the page before still holds', async ({ app, page }) => {

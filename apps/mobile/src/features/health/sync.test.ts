@@ -58,6 +58,16 @@ describe('the first sync', () => {
     await expectInStep(app, store);
   });
 
+  it('is made up for once a wrong clock is put right', async () => {
+    const store = fakeHealthStore(member(30));
+    const app = await testSession({ device: store.source, now: EVENING + 365 * DAY });
+    await app.requestAccess();
+    await app.refresh();
+    app.world.now = EVENING;
+    await app.refresh();
+    await expectInStep(app, store);
+  });
+
   it('reports a denial, and reads a type that is allowed later', async () => {
     const { store, app } = await connected(20, (each) => (each.readable = []));
     expect(app.shown()).toMatchObject({ denied: true, overview: { last: null } });

@@ -58,7 +58,8 @@ export class TypeSync {
     this.firstReadable = Math.ceil(((await source.earliestReadable(this.type)) ?? -Infinity) / DAY);
 
     const today = utcDayOf(now);
-    const goalDay = stored?.goalDay ?? today - historyDays + 1;
+    // Positions only widen, so that a sync under a wrong clock neither hides days nor forgets any.
+    const goalDay = Math.min(stored?.goalDay ?? Infinity, today - historyDays + 1);
     const resumes = stored && !expired;
     const recentFrom = resumes
       ? await this.firstUnsettledDay(stored, today)
@@ -69,8 +70,9 @@ export class TypeSync {
     );
 
     await this.read(new Set([...daysFrom(recentFrom, today), ...touched, ...stale]), stale);
-    const oldestDay = resumes ? stored.oldestDay : recentFrom;
-    await this.save({ type: this.type, cursor, goalDay, oldestDay, newestDay: today });
+    const oldestDay = resumes ? Math.min(stored.oldestDay, recentFrom) : recentFrom;
+    const newestDay = Math.max(stored?.newestDay ?? today, today);
+    await this.save({ type: this.type, cursor, goalDay, oldestDay, newestDay });
   }
 
   /** Days of history that may be read and are not stored yet. */
