@@ -59,6 +59,17 @@ describe('findProduct', () => {
     expect(findProduct(code).attribution).toContain('Open Database Licence');
   });
 
+  it('says when the energy is an estimate, and prefers a label to one', () => {
+    expect(findProduct('016000275287').attribution).toContain('estimated');
+    const estimate = loaded('Spread', {
+      gtin: '03017620422003',
+      source: 'open-food-facts-estimate',
+    });
+    const nutella = findProduct('3017620422003', [estimate]);
+    expect(nutella.kcal).toBe(539);
+    expect(nutella.attribution).not.toContain('estimated');
+  });
+
   it('prefers the operator’s own figures', () => {
     const gtin = '03017620422003';
     const foods = [loaded('Theirs', { gtin }), loaded('Ours', { gtin, source: 'own' })];

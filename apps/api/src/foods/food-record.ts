@@ -7,6 +7,7 @@ const CREDITS = {
   starter: USDA_CREDIT,
   usda: USDA_CREDIT,
   'open-food-facts': OPEN_FOOD_FACTS_CREDIT,
+  'open-food-facts-estimate': `${OPEN_FOOD_FACTS_CREDIT}, with the energy estimated from protein, carbs and fat`,
   own: 'This server’s own food table',
 };
 

@@ -75,6 +75,12 @@ describe('a plain table', () => {
     ]);
   });
 
+  it('keeps an estimated energy apart from a label’s', async () => {
+    await load(file('a.csv', 'name,kcal,kcal_source\nQuince jam,250,calc\nSloe jam,260,label\n'));
+    expect((await search('quince jam'))[0].attribution).toMatch(/Open Food Facts.*estimated/);
+    expect((await search('sloe jam'))[0].attribution).toMatch(/Open Food Facts.*1\.0$/);
+  });
+
   it('names the line and cause of each row that it skips', async () => {
     const rows =
       'name,kcal,fat,ean\nQuince,57,,\n,1,,\nLard,,,\nOil,3700,,\nNut,600,lots,\nBar,400,,1.6E+10\n';

@@ -51,8 +51,9 @@ const plainTable: FoodTable = {
   read: (row) => readFood(sourceOf(row), row.cell),
 };
 
-/** Extracts of the public databases keep their credit. */
+/** Extracts of the public databases keep their credit, and an estimate never passes for a label. */
 function sourceOf({ cell }: Row): FoodSource {
+  if (/^calc/i.test(cell('adapted'))) return 'open-food-facts-estimate';
   if (/^off$|open.?food.?facts/i.test(cell('source')) || cell('adapted')) return 'open-food-facts';
   return /usda/i.test(cell('source')) || cell('ndb') ? 'usda' : 'own';
 }
