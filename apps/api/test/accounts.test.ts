@@ -79,6 +79,10 @@ test('one account can reach nothing of another’s', async () => {
   const { body: entitlement } = await owner.call('verifyReceipt', { body: receipt });
 
   expect((await other.call('attachment', { params })).status).toBe(404);
+  expect((await other.call('deleteAttachment', { params })).status).toBe(404);
+  const keyOfSameFile = async (member) =>
+    (await upload(member, undefined, content)).body.attachmentKey;
+  expect(await keyOfSameFile(other)).not.toBe(await keyOfSameFile(owner));
   await upload(other, 'panel');
   await other.call('deleteAttachment', { params });
   expect((await other.call('verifyReceipt', { body: receipt })).body.code).toBe('purchase_taken');

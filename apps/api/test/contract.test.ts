@@ -123,7 +123,7 @@ describe.each([
       expect(download.headers.get('content-type')).toBe(type);
 
       expect((await member.call('deleteAttachment', { params })).status).toBe(204);
-      expect((await member.call('deleteAttachment', { params })).status).toBe(204);
+      expect((await member.call('deleteAttachment', { params })).status).toBe(404);
       expect((await member.call('attachment', { params })).status).toBe(404);
     },
   );

@@ -6,7 +6,7 @@ export const attachmentParams = z.object({ key: attachmentKey });
 
 /**
  * `uploadId` becomes the key, so a retry stores nothing new and a file can be deleted even if the
- * reply was lost. Without it the key is a hash of the content. Each account has its own keys.
+ * reply was lost. Without it the key is a hash of the account and the content. Each account has its own keys.
  */
 export const uploadQuery = z.object({ uploadId: z.optional(attachmentKey) });
 

@@ -22,7 +22,7 @@ export class AttachmentsController {
     @Req() request: Request,
     @Res({ passthrough: true }) response: Response,
   ) {
-    const attachment = await receiveUpload(request, response);
+    const attachment = await receiveUpload(id, request, response);
     await this.inTurn(() => this.attachments.store(id, attachment));
     return { attachmentKey: attachment.key };
   }

@@ -5,7 +5,7 @@ import { DATABASE, type Database } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { SETTINGS, type Settings } from '../settings';
 import { attachmentContent, attachments } from './schema';
-import type { Attachment } from './upload';
+import { noSuchAttachment, type Attachment } from './upload';
 
 const owned = (userId: string, key: string) =>
   and(eq(attachments.userId, userId), eq(attachments.key, key));
@@ -43,6 +43,10 @@ export class AttachmentsService {
   }
 
   async delete(userId: string, key: string): Promise<void> {
-    await this.db.delete(attachments).where(owned(userId, key));
+    const deleted = await this.db
+      .delete(attachments)
+      .where(owned(userId, key))
+      .returning({ key: attachments.key });
+    if (deleted.length === 0) throw noSuchAttachment();
   }
 }

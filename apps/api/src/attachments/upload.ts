@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import {
   ATTACHMENT_FIELD,
-  ATTACHMENT_TYPES,
+  ATTACHMENT_MESSAGES,
+  attachmentType,
   MAX_ATTACHMENT_BYTES,
   uploadQuery,
 } from '@recovery/contract';
@@ -30,7 +31,7 @@ const notOneFile = () =>
 async function readFile(request: Request, response: Response): Promise<Buffer> {
   await readForm(request, response).catch((error: { code?: string }) => {
     if (error.code !== 'LIMIT_FILE_SIZE') throw notOneFile();
-    throw new Refusal('too_large', `A file can be up to ${MAX_ATTACHMENT_BYTES / 2 ** 20} MB.`);
+    throw new Refusal('too_large', ATTACHMENT_MESSAGES.tooLarge);
   });
   if (!request.file) throw notOneFile();
   return request.file.buffer;
@@ -43,21 +44,27 @@ async function typeOf(content: Buffer): Promise<string> {
   const found = await fileTypeFromBuffer(content.subarray(0, SIGNATURE_BYTES)).catch(
     () => undefined,
   );
-  // Phones write HEIC photos under either brand.
-  const type = found?.mime.replace('image/heif', 'image/heic');
-  if (type && ATTACHMENT_TYPES.includes(type)) return type;
-  throw new Refusal('unsupported_type', 'Attach a PDF, or a JPEG, PNG or HEIC photo.');
+  const type = attachmentType(found?.mime);
+  if (type) return type;
+  throw new Refusal('unsupported_type', ATTACHMENT_MESSAGES.wrongType);
 }
 
 /** Reads an upload, judged by its content and not its name. A retry gets the same key. */
-export async function receiveUpload(request: Request, response: Response): Promise<Attachment> {
+export async function receiveUpload(
+  userId: string,
+  request: Request,
+  response: Response,
+): Promise<Attachment> {
   const { uploadId } = parse(uploadQuery, request.query);
   const content = await readFile(request, response);
-  const key = uploadId ?? createHash('sha256').update(content).digest('hex');
+  const key = uploadId ?? createHash('sha256').update(userId).update(content).digest('hex');
   return { key, type: await typeOf(content), content };
 }
 
+export const noSuchAttachment = () =>
+  new Refusal('not_found', 'This account has no such attachment.');
+
 export function sendAttachment(response: Response, found?: Omit<Attachment, 'key'>): void {
-  if (!found) throw new Refusal('not_found', 'This attachment is no longer stored.');
+  if (!found) throw noSuchAttachment();
   response.attachment().type(found.type).send(found.content);
 }

@@ -1,5 +1,6 @@
 // Nothing here imports zod, so the app can use these at start-up.
 export * from './age';
+export * from './attachment';
 export * from './barcode';
 export * from './billing';
 export * from './decimal';

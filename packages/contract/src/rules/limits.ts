@@ -1,12 +1,6 @@
-const MB = 1024 * 1024;
-
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
 export const MAX_JSON_BYTES = 128 * 1024;
 
 export const MAX_QUESTION_LENGTH = 500;
 /** How many days of totals travel with a question. */
 export const ASK_DAYS = 60;
-
-export const MAX_ATTACHMENT_BYTES = 25 * MB;
-export const ATTACHMENT_FIELD = 'file';
-export const ATTACHMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic'];

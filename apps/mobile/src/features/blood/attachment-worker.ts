@@ -1,6 +1,7 @@
 import { ATTACHMENT_FIELD } from '@recovery/contract/rules';
 import type { Database } from '@/db/database';
 import type { Api } from '@/platform/api';
+import { unlessNotFound } from '@/platform/api/api-error';
 import { formPart } from '@/platform/attachment-files/form-part';
 import type { Worker } from '@/platform/durable-queue';
 import { attachmentWithId, markUploaded, unsentAttachmentIds } from './panel-store';
@@ -15,7 +16,9 @@ export function attachmentWorker(db: Database, api: Api, onSettled: () => void):
     outstanding: () => unsentAttachmentIds(db),
     async run(id, signal) {
       const stored = await attachmentWithId(db, id);
-      if (!stored) return api.call('deleteAttachment', { params: { key: id }, signal });
+      if (!stored) {
+        return api.call('deleteAttachment', { params: { key: id }, signal }).catch(unlessNotFound);
+      }
       if (stored.attachmentKey) return;
       const body = new FormData();
       body.append(ATTACHMENT_FIELD, formPart(stored.file));

@@ -1,4 +1,9 @@
-import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES } from '@recovery/contract/rules';
+import {
+  ATTACHMENT_MESSAGES,
+  ATTACHMENT_TYPES,
+  attachmentType,
+  MAX_ATTACHMENT_BYTES,
+} from '@recovery/contract/rules';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
@@ -32,14 +37,10 @@ export async function pickAttachment(source: AttachmentSource): Promise<Attachme
   const asset = await pick(source);
   if (!asset) return undefined;
   const file = pickedFile(asset);
-  const mimeType = (asset.mimeType ?? file.type).replace('image/heif', 'image/heic');
-  if (!ATTACHMENT_TYPES.includes(mimeType)) {
-    throw new UnusableFile('Attach a PDF, or a JPEG, PNG or HEIC photo.');
-  }
+  const mimeType = attachmentType(asset.mimeType ?? file.type);
+  if (!mimeType) throw new UnusableFile(ATTACHMENT_MESSAGES.wrongType);
   if (file.size === 0) throw new UnusableFile('This file is empty.');
-  if (file.size > MAX_ATTACHMENT_BYTES) {
-    throw new UnusableFile(`A file can be up to ${MAX_ATTACHMENT_BYTES / 2 ** 20} MB.`);
-  }
+  if (file.size > MAX_ATTACHMENT_BYTES) throw new UnusableFile(ATTACHMENT_MESSAGES.tooLarge);
   const bytes = new Uint8Array(await file.arrayBuffer());
   return { id: randomUUID(), name: asset.name, mimeType, bytes };
 }

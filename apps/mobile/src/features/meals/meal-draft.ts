@@ -1,7 +1,7 @@
 import type { Food } from '@recovery/contract';
 import type { Queries } from '@/db/database';
 import type { Api } from '@/platform/api';
-import { ApiError } from '@/platform/api/api-error';
+import { unlessNotFound } from '@/platform/api/api-error';
 import { NO_PRODUCT, rememberedProduct, type Meal, type Product } from './meal-store';
 import { foodName, usualPortion } from './nutrition';
 
@@ -31,10 +31,6 @@ export async function lookUpBarcode(
   const own = { method: 'barcode', barcode: code, remember: true } as const;
   const product = await rememberedProduct(db, code);
   if (product) return { ...own, product };
-  try {
-    return draftOfFood(await api.call('foodByBarcode', { params: { code }, signal }), code);
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== 'not_found') throw error;
-    return { ...own, product: NO_PRODUCT };
-  }
+  const food = await api.call('foodByBarcode', { params: { code }, signal }).catch(unlessNotFound);
+  return food ? draftOfFood(food, code) : { ...own, product: NO_PRODUCT };
 }

@@ -30,3 +30,8 @@ export const transportError = (code: TransportCode) => new ApiError(code, transp
 
 export const isSignedOutError = (error: unknown) =>
   error instanceof ApiError && error.status === 401;
+
+/** For `.catch`: turns "there is no such thing" into undefined, and passes on any other failure. */
+export function unlessNotFound(error: unknown): undefined {
+  if (!(error instanceof ApiError) || error.code !== 'not_found') throw error;
+}
