@@ -67,6 +67,15 @@ describe('a plain table', () => {
     expect((await scan('0042100005264')).body).toMatchObject(expected);
   });
 
+  it.each([
+    ['utf8', `${'the chicken and the rice with the onion,100\n'.repeat(50)}Café noir`],
+    ['latin1', 'Smørrebrød,200\nBlåbær'],
+  ])('keeps a rare accent in %s', async (encoding, rows) => {
+    await load(file('accents.csv', Buffer.from(`name,kcal\n${rows},57\n`, encoding)));
+    const name = rows.split('\n').at(-1);
+    expect(await search(name)).toMatchObject([{ name }]);
+  });
+
   it('replaces its foods when loaded again', async () => {
     await load(file('a.csv', 'name,kcal\nQuince,50\nQuince,55\n'));
     await load(file('a.csv', 'name,kcal\nquince,57\n'));

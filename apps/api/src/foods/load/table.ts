@@ -9,6 +9,8 @@ import type { FoodFile } from './food-files';
 const HEAD_BYTES = 64 * 1024;
 const MOST_LINES_ABOVE_HEADER = 30;
 const LONGEST_ROW = 1024 * 1024;
+/** chardet's confidence in any encoding that merely could hold the bytes. */
+const MERELY_POSSIBLE = 10;
 const DELIMITERS = [',', '\t', ';', '|'];
 
 /** How to know a kind of table by its header, and which column holds each field. */
@@ -38,8 +40,7 @@ export async function openTable<Kind extends Layout>(
   layouts: Kind[],
 ): Promise<Table<Kind>> {
   const head = await readHead(file);
-  const detected = chardet.detect(head);
-  const encoding = detected === null || detected === 'ASCII' ? 'utf8' : detected;
+  const encoding = encodingOf(head);
   const header = findHeader(iconv.decode(head, encoding), layouts);
   if (!header) {
     throw new Error(
@@ -56,6 +57,18 @@ async function readHead(file: FoodFile): Promise<Buffer> {
     if (head.length >= HEAD_BYTES) break;
   }
   return head;
+}
+
+/** chardet goes by language, so it takes English in UTF-8 for Latin-1. Valid UTF-8 is believed. */
+function encodingOf(head: Buffer): string {
+  try {
+    // As a stream, since the head may end in the middle of a character.
+    new TextDecoder('utf8', { fatal: true }).decode(head, { stream: true });
+    return 'utf8';
+  } catch {
+    const likely = chardet.analyse(head).find(({ confidence }) => confidence > MERELY_POSSIBLE);
+    return likely?.name ?? 'windows-1252';
+  }
 }
 
 interface Header<Kind extends Layout> {

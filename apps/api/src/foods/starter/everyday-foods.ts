@@ -226,6 +226,7 @@ export const EVERYDAY_FOODS: StarterRow[] = [
   ['Apple juice', '09016', 46, 0.1, 11.3, 0.13, 200, '1 glass'],
   ['Cola', '14148', 42, 0, 10.36, 0.25, 340, '1 can'],
   ['Sports drink', '14460', 26, 0, 6.43, 0, 500, '1 bottle'],
+  ['Water', '14411', 0, 0, 0, 0, 250, '1 glass'],
   ['Coconut water', '12119', 19, 0.72, 3.71, 0.2, 250, '1 glass'],
   ['Beer', '14003', 43, 0.46, 3.55, 0, 330, '1 bottle'],
   ['Wine, red', '14096', 85, 0.07, 2.61, 0, 175, '1 glass'],
