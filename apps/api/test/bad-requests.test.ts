@@ -50,6 +50,15 @@ test.each([
   expect(await refusal(path, init)).toEqual(expected);
 });
 
+test.each([
+  ['login', undefined, /Content-Type: application\/json/],
+  ['refresh', {}, /"refreshToken" is required/],
+  ['verifyReceipt', { receipt: 'abc' }, /"store" is "apple"/],
+  ['verifyReceipt', { store: 'local', plan: 'annual' }, /"purchaseId" is required/],
+])('tells a caller of %s what is missing', async (name, body, message) => {
+  expect((await member.call(name, { body })).body.message).toMatch(message);
+});
+
 test('refuses a file in another field, and two files', async () => {
   const two = formWith(pdf());
   two.append('file', new Blob([pdf()]));

@@ -4,14 +4,23 @@ import { en } from 'zod/locales';
 import type * as z from 'zod/mini';
 import { Refusal } from './refusal';
 
-const inEnglish = en().localeError;
+const { localeError } = en();
+
+/** Words a fault for which the schema has no message of its own. */
+const describe: z.core.$ZodErrorMap = (issue) => {
+  if (issue.input !== undefined) return localeError(issue);
+  const field = issue.path?.join('.');
+  return field
+    ? `"${field}" is required.`
+    : 'Send a JSON object, with Content-Type: application/json.';
+};
 
 /** Checks part of a request against its schema, and refuses it naming the first fault. */
 export function parse<Schema extends z.ZodMiniType>(
   schema: Schema,
   value: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(value, { error: inEnglish });
+  const result = schema.safeParse(value, { error: describe });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const field = issue?.path.join('.') || undefined;
