@@ -1,11 +1,11 @@
-import { openDatabase, readSettings } from '@recovery/api';
+import { openDatabase } from '@recovery/api';
 import { loadFoods, type LoadReport } from '@recovery/api/load-foods';
+import { commandSettings, type ServerOptions } from './command-settings';
 
 const count = (number: number) => number.toLocaleString('en');
 
-export async function loadFoodFiles(paths: string[], options: { data?: string }): Promise<void> {
-  const settings = readSettings({ ...process.env, DATA_DIR: options.data ?? process.env.DATA_DIR });
-  const { db, close } = await openDatabase(settings);
+export async function loadFoodFiles(paths: string[], options: ServerOptions): Promise<void> {
+  const { db, close } = await openDatabase(commandSettings(options));
   try {
     const reports = await loadFoods(db, paths, showProgress);
     reports.forEach(show);

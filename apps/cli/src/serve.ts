@@ -1,16 +1,13 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { readSettings, startServer } from '@recovery/api';
+import { startServer } from '@recovery/api';
+import { commandSettings, type ServerOptions } from './command-settings';
 
 /** This file runs from dist/chunks. */
 const webDirectory = fileURLToPath(new URL('../web', import.meta.url));
 
-export async function serve(options: { port?: string; data?: string }): Promise<void> {
-  const { port = process.env.PORT, data = process.env.DATA_DIR } = options;
-  const settings = readSettings({ ...process.env, PORT: port, DATA_DIR: data });
-  if (options.data && settings.DATABASE_URL) {
-    throw new Error('--data names an embedded database, but DATABASE_URL is set. Use only one.');
-  }
+export async function serve(options: ServerOptions): Promise<void> {
+  const settings = commandSettings(options);
   const hasWebApp = existsSync(webDirectory);
   const server = await startServer(settings, hasWebApp ? webDirectory : undefined);
 
