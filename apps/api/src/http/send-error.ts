@@ -21,8 +21,8 @@ function refusalFor(error: unknown): Refusal | undefined {
 export function describeFault(error: unknown): string {
   if (!(error instanceof Error)) return 'unknown error';
   const { code } = (error.cause ?? error) as { code?: unknown };
-  const frames = error.stack?.split(error.message).at(-1)?.trimEnd() ?? '';
-  return `${error.constructor.name}${typeof code === 'string' ? ` ${code}` : ''}${frames}`;
+  const frames = error.stack?.replace(error.message, '').match(/\n +at .*/g) ?? [];
+  return `${error.constructor.name}${typeof code === 'string' ? ` ${code}` : ''}${frames.join('')}`;
 }
 
 export function sendError(error: unknown, response: Response): void {
