@@ -1,11 +1,10 @@
 import type { Food } from '@recovery/contract';
 
-const USDA_CREDIT = 'US Department of Agriculture, FoodData Central';
 const OPEN_FOOD_FACTS_CREDIT = 'Open Food Facts (openfoodfacts.org), Open Database Licence 1.0';
 
 const CREDITS = {
-  starter: USDA_CREDIT,
-  usda: USDA_CREDIT,
+  starter: 'US Department of Agriculture, National Nutrient Database',
+  usda: 'US Department of Agriculture, FoodData Central',
   'open-food-facts': OPEN_FOOD_FACTS_CREDIT,
   'open-food-facts-estimate': `${OPEN_FOOD_FACTS_CREDIT}, with the energy estimated from protein, carbs and fat`,
   own: 'This server’s own food table',
