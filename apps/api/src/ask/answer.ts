@@ -27,7 +27,10 @@ export async function answer(
   answerer: Answerer = builtInAnswerer,
 ): Promise<AskReply> {
   if (!member.aiConsent) {
-    throw new Refusal('consent_required', 'Turn on AI sharing to ask a question.');
+    throw new Refusal(
+      'consent_required',
+      'AI sharing is off. Turn it on in Settings, or send {"aiConsent": true} to PATCH /account.',
+    );
   }
   const draft = medicalConcern(request.question) ?? (await answerer.draft(request));
   return typeof draft === 'string'
