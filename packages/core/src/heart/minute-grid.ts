@@ -1,8 +1,9 @@
 import { HALF_UP } from '../maths/numbers';
 import { firstAtLeast, firstWhere } from '../maths/search';
-import type { DayPack, SampleRun } from '../records/day-pack';
+import type { DayPack } from '../records/day-pack';
 import { type MinuteSpan, spansTouching } from '../time/minute-spans';
 import { MINUTE, utcDayOf } from '../time/units';
+import { heartRateOf, type Readings } from './pack-readings';
 
 /** What a minute is part of, as bits. */
 export const ASLEEP = 1;
@@ -10,9 +11,9 @@ export const IN_WORKOUT = 2;
 export const AFTER_WORKOUT = 4;
 /** A workout starts or ends as this minute starts. */
 const WORKOUT_EDGE = 8;
+/** Its heart rate is an earlier minute's. */
+const HELD = 16;
 
-/** Multiplying is quicker than dividing; half a millisecond added first absorbs its error. */
-const MINUTES_PER_MS = 1 / MINUTE;
 const HOLD_MINUTES = 5;
 const COOL_DOWN_MINUTES = 30;
 
@@ -31,8 +32,6 @@ export class MinuteGrid {
   bpm = new Uint8Array(0);
   state = new Uint8Array(0);
   private size = 0;
-  private sums = new Float64Array(0);
-  private readings = new Int32Array(0);
   private readonly byBpm = new Int32Array(256);
 
   constructor(private readonly sources: GridSources) {}
@@ -49,7 +48,7 @@ export class MinuteGrid {
 
   hasReadingIn({ from, to }: MinuteSpan): boolean {
     for (let at = from - this.origin; at < to - this.origin; at++) {
-      if (this.readings[at]! > 0) return true;
+      if (this.bpm[at] !== 0 && !(this.state[at]! & HELD)) return true;
     }
     return false;
   }
@@ -67,12 +66,9 @@ export class MinuteGrid {
     if (size > this.bpm.length) {
       this.bpm = new Uint8Array(size * 2);
       this.state = new Uint8Array(size * 2);
-      this.sums = new Float64Array(size * 2);
-      this.readings = new Int32Array(size * 2);
     }
     this.state.fill(0, 0, size);
     this.bpm.fill(0, 0, size);
-    this.readings.fill(0, 0, size);
   }
 
   private markStates(): void {
@@ -102,27 +98,24 @@ export class MinuteGrid {
     const firstDay = utcDayOf(start);
     const lastDay = utcDayOf(end);
     for (let at = firstWhere(packs, (pack) => pack.utcDay >= firstDay); at < packs.length; at++) {
-      const { utcDay, reach, runs } = packs[at]!;
-      if (utcDay > lastDay) break;
-      for (const run of runs) if (run.type === 'hr') this.addRun(run, start, end, reach <= now);
+      if (packs[at]!.utcDay > lastDay) break;
+      this.average(heartRateOf(packs[at]!, now), start, end);
     }
   }
 
-  private addRun(
-    { starts, ends, values }: SampleRun,
-    start: number,
-    end: number,
-    allEnded: boolean,
-  ): void {
-    const { bpm, sums, readings } = this;
-    const { now } = this.sources;
+  /** No minute has readings in two packs, so each minute is finished here. */
+  private average({ starts, values }: Readings, start: number, end: number): void {
+    const { bpm } = this;
     const after = firstAtLeast(starts, end);
-    for (let index = firstAtLeast(starts, start); index < after; index++) {
-      if (!allEnded && ends[index]! > now) continue;
-      const at = ((starts[index]! - start + 0.5) * MINUTES_PER_MS) | 0;
-      const count = ++readings[at]!;
-      const total = count === 1 ? values[index]! : sums[at]! + values[index]!;
-      sums[at] = total;
+    let index = firstAtLeast(starts, start);
+    let at = 0;
+    let minuteEnd = start + MINUTE;
+    while (index < after) {
+      // Counting minutes off is several times quicker than dividing each instant.
+      for (; starts[index]! >= minuteEnd; at++) minuteEnd += MINUTE;
+      let total = values[index++]!;
+      let count = 1;
+      for (; index < after && starts[index]! < minuteEnd; count++) total += values[index++]!;
       // Storing in a byte drops the fraction.
       bpm[at] = (count === 1 ? total : total / count) + HALF_UP;
     }
@@ -133,8 +126,12 @@ export class MinuteGrid {
     const future = Math.min(size, Math.ceil(this.sources.now / MINUTE) - this.origin);
     let heldUntil = -1;
     for (let at = 0; at < future; at++) {
-      if (bpm[at] !== 0) heldUntil = at + HOLD_MINUTES;
-      else if (at <= heldUntil && !(state[at]! & WORKOUT_EDGE)) bpm[at] = bpm[at - 1]!;
+      if (bpm[at] !== 0) {
+        heldUntil = at + HOLD_MINUTES;
+      } else if (at <= heldUntil && !(state[at]! & WORKOUT_EDGE)) {
+        bpm[at] = bpm[at - 1]!;
+        state[at]! |= HELD;
+      }
     }
   }
 }
