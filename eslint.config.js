@@ -41,6 +41,8 @@ export default defineConfig([
     ignores: tests,
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
+  // Only the app's bundler needs each setting spelt out in full.
+  { ignores: ['apps/mobile/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['apps/mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {
