@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, touchTarget, useColors } from '@/theme';
 import { formatLongDate, formatMonth, shiftMonth } from './format/dates';
 import { IconButton } from './icon-button';
-import { MonthGrid } from './month-grid';
+import { DayNumber, MonthGrid } from './month-grid';
 import { Row } from './row';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useCramped } from './use-cramped';
 
 export interface DayChoice {
   date: string;
@@ -23,6 +24,13 @@ export function DayPicker({ date, first, last, onChange }: DayChoice) {
   const colors = useColors();
   const [month, setMonth] = useState(monthOf(date));
   const [earliest, latest] = [monthOf(first), monthOf(last)];
+
+  const cramped = useCramped();
+  const title = (
+    <Text variant="strong" align="center" aria-live="polite">
+      {formatMonth(month)}
+    </Text>
+  );
 
   function move(months: number) {
     const next = shiftMonth(month, months);
@@ -43,16 +51,15 @@ export function DayPicker({ date, first, last, onChange }: DayChoice) {
           chosen && { backgroundColor: colors.accent },
         ]}
       >
-        <Text variant="value" color={chosen ? 'onAccent' : 'text'}>
-          {dayOfMonth}
-        </Text>
+        <DayNumber day={dayOfMonth} color={chosen ? 'onAccent' : 'text'} />
       </Touchable>
     );
   }
 
   return (
     <View style={styles.picker}>
-      <Row style={styles.months}>
+      {cramped && title}
+      <Row wrap spread style={styles.months}>
         <IconButton
           icon="play-back-outline"
           label="Previous year"
@@ -65,9 +72,7 @@ export function DayPicker({ date, first, last, onChange }: DayChoice) {
           disabled={month <= earliest}
           onPress={() => move(-1)}
         />
-        <Text variant="strong" align="center" aria-live="polite" style={styles.month}>
-          {formatMonth(month)}
-        </Text>
+        {!cramped && <View style={styles.month}>{title}</View>}
         <IconButton
           icon="chevron-forward"
           label="Next month"
@@ -94,6 +99,11 @@ const styles = StyleSheet.create({
   month: { flex: 1 },
   // A fixed height keeps the arrows still from month to month.
   sixWeeks: { minHeight: 6 * touchTarget + space.xxl },
-  day: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  day: {
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
   outside: { opacity: 0.25 },
 });

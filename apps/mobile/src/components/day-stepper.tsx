@@ -11,6 +11,7 @@ import { IconButton } from './icon-button';
 import { Row } from './row';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useCramped } from './use-cramped';
 
 interface Props extends DayChoice {
   today: string;
@@ -23,6 +24,7 @@ export function DayStepper({ today, compact, ...choice }: Props) {
   const { date, first, last, onChange } = choice;
   const colors = useColors();
   const [picking, setPicking] = useState(false);
+  const cramped = useCramped();
   const label = formatRelativeDate(date, today);
 
   function pick(day: string) {
@@ -43,13 +45,20 @@ export function DayStepper({ today, compact, ...choice }: Props) {
         onPress={() => setPicking(true)}
         style={[styles.day, !compact && styles.wide]}
       >
-        <Icon
-          name="calendar-clear-outline"
-          size={compact ? 18 : 15}
-          color={compact ? 'text' : undefined}
-        />
+        {(compact || !cramped) && (
+          <Icon
+            name="calendar-clear-outline"
+            size={compact ? 18 : 15}
+            color={compact ? 'text' : undefined}
+          />
+        )}
         {!compact && (
-          <Text variant="strong" aria-live="polite" style={styles.label}>
+          <Text
+            variant={cramped ? 'captionStrong' : 'strong'}
+            align="center"
+            aria-live="polite"
+            style={styles.label}
+          >
             {label}
           </Text>
         )}

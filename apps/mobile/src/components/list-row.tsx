@@ -13,7 +13,7 @@ export interface ListRowProps {
   /** Tints the icon's tile. */
   color?: ColorRole;
   value?: string;
-  /** Shown at the right. In a row that can be pressed it must not be a control. */
+  /** Shown at the right, or below with large text. In a row that can be pressed it must not be a control. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** For a row that unfolds: whether it is open. */
@@ -34,13 +34,15 @@ export function ListRow(props: ListRowProps) {
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {value && cramped ? <Text variant="value">{value}</Text> : null}
+        {cramped && trailing}
       </View>
-      {value ? (
+      {value && !cramped ? (
         <Text variant="value" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {trailing}
+      {!cramped && trailing}
       {onPress && <Icon name={chevron(expanded)} size={16} color="textTertiary" />}
     </>
   );

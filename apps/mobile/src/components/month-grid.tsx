@@ -5,8 +5,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { type ColorRole, space } from '@/theme';
 import { Text } from './text';
+import { useCramped } from './use-cramped';
 
 const weekdays = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
@@ -40,6 +41,15 @@ export function MonthGrid({ month, renderDay }: Props) {
         </View>
       ))}
     </View>
+  );
+}
+
+/** Seven columns cannot wrap, so a day's number gives way a little where room is short. */
+export function DayNumber({ day, color }: { day: number; color: ColorRole }) {
+  return (
+    <Text variant={useCramped() ? 'small' : 'value'} color={color}>
+      {day}
+    </Text>
   );
 }
 

@@ -39,5 +39,11 @@ const styles = StyleSheet.create({
   header: { minHeight: 64, paddingVertical: space.sm },
   back: { marginLeft: -space.md },
 
-  action: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  action: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    marginRight: -space.sm,
+  },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space, useColors } from '@/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useCramped } from './use-cramped';
 
 interface Props<T> {
   /** The spoken name of the group. */
@@ -18,6 +19,7 @@ export function SegmentedControl<T extends string | number>({
   onChange,
 }: Props<T>) {
   const colors = useColors();
+  const cramped = useCramped();
   return (
     <View
       role="radiogroup"
@@ -32,7 +34,7 @@ export function SegmentedControl<T extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, cramped && styles.wrapping]}
           >
             <View style={[styles.segment, chosen && { backgroundColor: colors.selected }]}>
               <Text
@@ -51,8 +53,9 @@ export function SegmentedControl<T extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: radius.control },
-  target: { flex: 1, padding: 3, borderRadius: radius.control },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  target: { flexGrow: 1, flexShrink: 1, flexBasis: 0, padding: 3, borderRadius: radius.control },
+  wrapping: { flexBasis: 'auto' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -12,6 +12,8 @@ interface Stat {
   note?: string;
   /** Stands beside the figure, such as an arrow. */
   after?: ReactNode;
+  /** The least width at the standard text size. */
+  room?: number;
   /** Set on the figure. */
   testID?: string;
 }
@@ -21,8 +23,8 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
   const { textScale } = useLayout();
   return (
     <Row wrap gap="md" align="flex-start">
-      {stats.map(({ label, note, after, ...figure }) => (
-        <View key={label} style={[flexible(88 * textScale), styles.stat]}>
+      {stats.map(({ label, note, after, room = 88, ...figure }) => (
+        <View key={label} style={[flexible(room * textScale), styles.stat]}>
           <Text variant="label">{label}</Text>
           <Row wrap gap="xs">
             <Figure {...figure} />

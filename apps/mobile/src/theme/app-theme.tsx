@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { palettes } from './colors';
 import { navigationTheme, paperTheme } from './library-themes';
+import { MotionStyles } from './motion-styles';
 import { useAppFonts } from './use-app-fonts';
 import { ColorsContext } from './use-colors';
 
@@ -30,6 +31,7 @@ export function AppTheme({ children }: { children: ReactNode }) {
       <PaperProvider theme={paperTheme(colors)} settings={paperSettings}>
         <ThemeProvider value={navigationTheme(colors)}>
           <StatusBar style="auto" />
+          <MotionStyles />
           {canDrawText && children}
         </ThemeProvider>
       </PaperProvider>

@@ -45,7 +45,7 @@ export function levelAt(curve: readonly CurvePoint[], time: number): number {
   const next = firstWhere(curve, (point) => point.time > time);
   const from = curve[Math.max(0, next - 1)]!;
   const to = curve[next];
-  if (!to || to === from) return from.level;
+  if (!to || to === from) return round(from.level);
   const share = clamp((time - from.time) / (to.time - from.time), 0, 1);
   return round(from.level + share * (to.level - from.level));
 }

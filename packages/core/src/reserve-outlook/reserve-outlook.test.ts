@@ -128,7 +128,10 @@ describe('the rest of the day', () => {
   }
 
   it('ends at the usual bedtime, or at midnight once that has passed', async () => {
-    const endAt = async (clock) => restOfDayEnd(await soFarAt(at(19, clock)), calendar);
+    async function endAt(clock) {
+      const soFar = await soFarAt(at(19, clock));
+      return restOfDayEnd(soFar, soFar.earlier, calendar);
+    }
     expect(await endAt('14:00')).toEqual({ until: at(19, '23:00'), isBedtime: true });
     expect(await endAt('23:10')).toEqual({ until: at(20), isBedtime: false });
   });

@@ -6,7 +6,7 @@ import { mergePacks } from '../records/merge-packs';
 import { packRecords } from '../records/pack-builder';
 import type { HealthRecords } from '../records/records';
 import { scoreDays } from '../scoring/score-days';
-import { usualNight } from '../sleep-outlook/usual-night';
+import { type SleepDay, usualNight } from '../sleep-outlook/usual-night';
 import type { Calendar } from '../time/calendar';
 import { dayOfDate } from '../time/dates';
 import { MINUTE, minuteOf, type Span } from '../time/units';
@@ -25,10 +25,14 @@ export interface DaySoFar {
   now: number;
 }
 
-/** The usual bedtime if it is still to come in this day; otherwise the day's end. */
-export function restOfDayEnd({ score, earlier, now }: DaySoFar, calendar: Calendar) {
+/** The usual bedtime if it is still to come in this day, else the day's end. `days` include this one. */
+export function restOfDayEnd(
+  { score, now }: DaySoFar,
+  days: readonly SleepDay[],
+  calendar: Calendar,
+) {
   const day = dayOfDate(score.date);
-  const usual = usualNight(earlier, day - 1);
+  const usual = usualNight(days, day);
   const bedtime = usual ? calendar.instantAt(day, usual.bedClock) : Infinity;
   const isBedtime = bedtime > now && bedtime < score.end;
   return { until: isBedtime ? bedtime : score.end, isBedtime };

@@ -7,7 +7,7 @@ import type { DayDigest } from '../model/day-digest';
 /** The load of one point of strain until there is a history to rank against. */
 export const CALIBRATING_LOAD_PER_POINT = 3;
 const CALIBRATING_USUAL_LOAD = 150;
-const LEAST_USUAL_LOAD = 100;
+export const LEAST_USUAL_LOAD = 100;
 
 export const isCalibrating = (history: Float64Array): boolean => history.length < CALIBRATION_DAYS;
 

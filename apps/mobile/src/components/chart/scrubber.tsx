@@ -11,7 +11,7 @@ import {
 import { radius } from '@/theme';
 import { linearScale } from './scale';
 
-interface Props {
+export interface ScrubberProps {
   label: string;
   /** The values at the left and right edges of the plot. */
   min: number;
@@ -39,7 +39,16 @@ const stepsByKey: Record<string, number> = {
 };
 
 /** An unseen slider over a chart, for touch, pointer and keyboard. The chart draws the cursor. */
-export function Scrubber({ label, min, max, step = 1, value, valueText, onChange, inset }: Props) {
+export function Scrubber({
+  label,
+  min,
+  max,
+  step = 1,
+  value,
+  valueText,
+  onChange,
+  inset,
+}: ScrubberProps) {
   const [width, setWidth] = useState(0);
   const moveTo = (next: number) => onChange(clamp(Math.round(next), min, max));
   const moveBy = (steps: number) => moveTo((value ?? max) + steps * step);

@@ -1,2 +1,3 @@
 export * from './dates';
 export * from '@recovery/core/format';
+export * from './clock-change';

@@ -1,6 +1,7 @@
 import { HowItsScored } from '@/components/how-its-scored';
 import { SegmentedControl } from '@/components/segmented-control';
 import { TwoColumns } from '@/components/two-columns';
+import { useIsNightAwaited } from '@/features/today/use-night-awaited';
 import { useLayout } from '@/theme';
 import { CurveCard } from './curve/curve-card';
 import { OutlookSection } from './outlook/outlook-section';
@@ -28,9 +29,11 @@ interface Props {
 
 export function ReserveDetail({ view, range, onRange, onOpenDay }: Props) {
   const { twoColumns } = useLayout();
-  const outlook = useOutlook(view);
+  // Before the night is in, any projection would leave out the day's largest charge.
+  const looksAhead = !useIsNightAwaited(view.score.date) && !view.isOver;
+  const outlook = useOutlook(view, looksAhead);
   const isDay = range === 'day';
-  const ahead = isDay && !view.isOver && <OutlookSection view={view} query={outlook} />;
+  const ahead = isDay && looksAhead && <OutlookSection view={view} query={outlook} />;
   return (
     <TwoColumns
       left={

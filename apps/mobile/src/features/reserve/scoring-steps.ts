@@ -1,8 +1,9 @@
-import { RESERVE_RULES, reserveStatement, USUAL_STRESS } from '@recovery/core';
+import { LEAST_USUAL_LOAD, RESERVE_RULES, reserveStatement, USUAL_STRESS } from '@recovery/core';
 import { formatDuration, formatNumber, formatSigned } from '@/components/format';
 import type { ScoringStep } from '@/components/how-its-scored';
 import { openingReason } from './statement/reasons';
 import type { ReserveView } from './use-reserve-view';
+import { yardstick } from './words';
 
 const percent = (share: number) => `${formatNumber(share * 100, 1)}%`;
 
@@ -37,8 +38,8 @@ export function scoringSteps(view: ReserveView): ScoringStep[] {
     },
     {
       title: 'Strain',
-      text: `Your usual day’s load drains ${rules.usualLoadDrain}, and other loads drain in proportion. Workouts and everyday activity both count.`,
-      yours: `A load of ${formatNumber(score.load)} against your usual ${formatNumber(score.usualLoad)}: ${formatSigned(totals.strain)}.`,
+      text: `The load of your average day drains ${rules.usualLoadDrain}, and other loads drain in proportion. Hard days lift that average above the usual load that Strain shows. A standard day stands in while strain calibrates, or if your average is under ${LEAST_USUAL_LOAD}.`,
+      yours: `A load of ${formatNumber(score.load)} against ${yardstick(score)}: ${formatSigned(totals.strain)}.`,
     },
     {
       title: 'Stress',

@@ -14,6 +14,7 @@ import { useMemo } from 'react';
 import { useHeldQuery } from '@/components/use-held-query';
 import { useCalendar } from '@/features/scores/use-member';
 import { useScores } from '@/features/scores/use-scores';
+import { useShownDay } from '@/features/scores/use-shown-day';
 import { useNow } from '@/platform/clock';
 
 /** All that the screen shows of one day. */
@@ -24,7 +25,7 @@ export interface ReserveView {
   curve: CurvePoint[];
   usual: UsualPoint[] | null;
   calendar: Calendar;
-  /** Now, or the day's end once it is over. */
+  /** When the day was last scored, or its end once it is over. */
   until: number;
   isOver: boolean;
 }
@@ -33,6 +34,7 @@ export interface ReserveView {
 export function useReserveView(date: string) {
   const calendar = useCalendar();
   const now = useNow();
+  const { scoredAt } = useShownDay();
   const query = useScores(shiftDate(date, -BASELINE_DAYS), shiftDate(date, 1));
   const days = query.data;
 
@@ -40,10 +42,11 @@ export function useReserveView(date: string) {
     if (!days) return undefined;
     const score = days.find((day) => day.date === date);
     if (!hasReserve(score)) return null;
-    const curve = reserveCurve(score, now);
+    const isOver = now >= score.end;
+    const curve = reserveCurve(score, isOver ? score.end : (scoredAt ?? score.start));
     const usual = usualReserveCurve(score, days, calendar);
     const until = curve[curve.length - 1]!.time;
-    return { score, days, curve, usual, calendar, until, isOver: now >= score.end };
-  }, [days, date, now, calendar]);
+    return { score, days, curve, usual, calendar, until, isOver };
+  }, [days, date, now, scoredAt, calendar]);
   return useHeldQuery({ data, isError: query.isError, refetch: query.refetch });
 }

@@ -1,6 +1,5 @@
-import type { ReserveEvent } from '@recovery/core';
-import { formatClockMinute } from '@/components/format';
-
+import { type DayScore, LEAST_USUAL_LOAD, type ReserveEvent } from '@recovery/core';
+import { formatClockMinute, formatNumber } from '@/components/format';
 import type { ColorRole } from '@/theme';
 import type { ReserveView } from './use-reserve-view';
 
@@ -9,6 +8,12 @@ export const dayClock = ({ calendar, score }: ReserveView, instant: number): str
   const clock = formatClockMinute(calendar.clockMinute(instant));
   return instant === score.end && clock === '00:00' ? '24:00' : clock;
 };
+
+/** The load that drains are measured by. It is a mean, so not the "usual" that Strain shows. */
+export function yardstick({ usualLoad, strainCalibrating }: DayScore): string {
+  const isOwn = !strainCalibrating && usualLoad > LEAST_USUAL_LOAD;
+  return `${formatNumber(usualLoad)} on ${isOwn ? 'your average' : 'a standard'} day`;
+}
 
 export const kinds: Record<ReserveEvent['kind'], { label: string; color: ColorRole }> = {
   sleep: { label: 'Sleep', color: 'sleep' },

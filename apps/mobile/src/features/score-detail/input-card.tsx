@@ -22,6 +22,8 @@ interface Props {
   chart?: ReactNode;
   /** Replaces usual, above or below. */
   status?: string;
+  /** Shows only the day's value, as there is nothing yet to set it against. */
+  alone?: boolean;
 }
 
 /** One input of a score: the day's value, the usual one, the deviation and where they came from. */
@@ -33,9 +35,21 @@ export function InputCard({
   color = 'text',
   chart,
   status,
+  alone,
 }: Props) {
   const { title, unit, format } = measure;
   const { difference, text } = deviationOf(measure, reading);
+  const today = { label: dayLabel, value: format(reading.today), unit, room: 76, testID: 'today' };
+  const comparison = [
+    { label: 'Usual', value: format(reading.usual), unit, room: 76, testID: 'usual' },
+    {
+      label: 'Deviation',
+      value: text,
+      room: 100,
+      testID: 'deviation',
+      after: <DeviationArrow difference={difference} />,
+    },
+  ];
   return (
     <Card aria-label={title}>
       <CardTitle
@@ -43,19 +57,8 @@ export function InputCard({
         status={status ?? statusWords[reading.status]}
         marked={!status && reading.status !== 'usual'}
       />
-      <StatRow
-        stats={[
-          { label: dayLabel, value: format(reading.today), unit, testID: 'today' },
-          { label: 'Usual', value: format(reading.usual), unit, testID: 'usual' },
-          {
-            label: 'Deviation',
-            value: text,
-            testID: 'deviation',
-            after: <DeviationArrow difference={difference} />,
-          },
-        ]}
-      />
-      {chart ?? <RangeChart measure={measure} reading={reading} color={color} />}
+      <StatRow stats={alone ? [today] : [today, ...comparison]} />
+      {!alone && (chart ?? <RangeChart measure={measure} reading={reading} color={color} />)}
       <Text variant="caption" color="textTertiary">
         {notes.join(' ')}
       </Text>

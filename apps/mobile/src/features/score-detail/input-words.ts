@@ -12,6 +12,13 @@ export const recoveryInputs: readonly RecoveryInput[] = ['hrv', 'rhr', 'sleep', 
 
 export const statusWords = { usual: 'Usual', above: 'Above usual', below: 'Below usual' } as const;
 
+/** Stands in for usual, above or below until a reading's baseline has enough days. */
+export const calibratingStatus = ({ validDays }: Comparison) =>
+  validDays < CALIBRATION_DAYS ? `Calibrating ${validDays}/${CALIBRATION_DAYS}` : undefined;
+
+/** Such a reading is its own median, which compares it with nothing. */
+export const isFirstReading = ({ validDays }: Comparison) => validDays === 1;
+
 const windowWords: Record<Comparison['window'], string> = {
   overnight: 'overnight',
   allDay: 'over the 24 hours to this morning',
@@ -35,6 +42,7 @@ export function inputNotes(
     input === 'rhr' && window === 'overnight'
       ? 'Estimated from the lowest quarter of your overnight heart rate'
       : [source, method?.toUpperCase(), windowWords[window]].filter(Boolean).join(' · ');
+  if (isFirstReading(comparison)) return [`${origin}. Your usual starts with this reading.`];
   const days = plural(validDays, input === 'sleep' ? 'night' : 'day');
   const early = validDays < CALIBRATION_DAYS ? ' so far' : '';
   const notes = [`${origin}. Usual is the median of ${days}${early}.`];
@@ -43,4 +51,4 @@ export function inputNotes(
 }
 
 export const floorNote = (measure: Measure, mad: number) =>
-  `Your values barely vary, so a floor of ${withUnit(measure, mad)} is used to keep small changes small.`;
+  `These have barely varied, so a floor of ${withUnit(measure, mad)} keeps small changes small.`;

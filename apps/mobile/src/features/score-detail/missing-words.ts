@@ -21,6 +21,11 @@ export function neverShared(name: string, days: readonly DayScore[]): Missing {
   };
 }
 
+export function noNightTitle(score: DayScore | null, isAwaited: boolean): string {
+  if (score?.correction?.kind === 'ignore') return 'Night ignored';
+  return isAwaited ? 'Not in yet' : 'No night recorded';
+}
+
 export function missingInput(
   input: RecoveryInput,
   score: DayScore,

@@ -1,15 +1,19 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radius, space, useColors, useLayout } from '@/theme';
 import { tabs } from './tabs';
 
+/** A zoomed browser can leave a tab less room than this, and then only its icon shows. */
+const titleWidth = 48;
+
 /** The five tabs: a bar at the bottom of a phone, a rail at the side of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   const { wide } = useLayout();
+  const hasTitles = useWindowDimensions().width >= tabs.length * titleWidth;
   const current = state.routes[state.index]?.name;
   const frame = wide
     ? [styles.rail, { paddingTop: insets.top + space.section, marginLeft: insets.left }]
@@ -30,6 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Touchable
               key={route}
               role="tab"
+              aria-label={title}
               aria-selected={active}
               onPress={() => navigation.navigate(route)}
               style={
@@ -37,9 +42,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               }
             >
               <Icon name={active ? icon : `${icon}-outline`} size={22} color={color} />
-              <Text variant={wide ? 'strong' : 'small'} color={color} maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
+              {hasTitles && (
+                <Text variant={wide ? 'strong' : 'small'} color={color} maxFontSizeMultiplier={1.4}>
+                  {title}
+                </Text>
+              )}
             </Touchable>
           );
         })}
@@ -51,7 +58,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   barTabs: { flexDirection: 'row' },
-  barTab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  barTab: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   rail: { width: 232, paddingHorizontal: space.md, borderRightWidth: StyleSheet.hairlineWidth },
   name: { paddingHorizontal: space.md, paddingBottom: space.xxl },
   railTabs: { gap: space.xs },

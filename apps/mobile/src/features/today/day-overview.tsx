@@ -1,10 +1,10 @@
 import type { DayScore } from '@recovery/core';
-import { formatList } from '@/components/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Row } from '@/components/row';
 import { TwoColumns } from '@/components/two-columns';
 import { useCalendar } from '@/features/scores/use-member';
+import { vitalsSummary } from '@/features/vitals/vitals-summary';
 import { openDetail } from './open-detail';
 import { RecoveryBlock } from './recovery-block';
 import { ReserveCard } from './reserve-card';
@@ -42,14 +42,4 @@ export function DayOverview({ score }: { score: DayScore }) {
       }
     />
   );
-}
-
-/** "3 usual and 1 above". */
-function vitalsSummary({ inputs, vitals }: DayScore): string {
-  const readings = [inputs.hrv, inputs.rhr, ...Object.values(vitals)];
-  const counts = ['usual', 'above', 'below'].flatMap((status) => {
-    const { length } = readings.filter((reading) => reading?.status === status);
-    return length > 0 ? `${length} ${status}` : [];
-  });
-  return counts.length > 0 ? formatList(counts) : 'Heart, breathing and blood oxygen';
 }

@@ -4,7 +4,12 @@ import { noValue } from '@/components/format';
 import { StatRow } from '@/components/stat-row';
 import { Touchable } from '@/components/touchable';
 import { DeviationArrow } from '@/features/score-detail/deviation-arrow';
-import { deviationOf, measures, type Measure } from '@/features/score-detail/input-words';
+import {
+  deviationOf,
+  isFirstReading,
+  type Measure,
+  measures,
+} from '@/features/score-detail/input-words';
 import { showsWatch } from '@/features/score-detail/missing-words';
 import { RecoverySummary } from '@/features/score-detail/recovery/recovery-summary';
 import { radius, space } from '@/theme';
@@ -31,7 +36,9 @@ export function RecoveryBlock({ score }: { score: DayScore }) {
       label,
       value: measure.format(comparison.today),
       unit: measure.unit,
-      note: `usual ${measure.format(comparison.usual)}`,
+      note: isFirstReading(comparison)
+        ? 'No usual yet'
+        : `Usual ${measure.format(comparison.usual)}`,
       after: (
         <DeviationArrow
           difference={difference}

@@ -1,7 +1,6 @@
 import { sum, type DayScore } from '@recovery/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-
 import { Figure } from '@/components/figure';
 import { formatSigned, noValue } from '@/components/format';
 import { Text } from '@/components/text';
@@ -14,7 +13,7 @@ export function ReserveCard({ score }: { score: DayScore }) {
   const charged = formatSigned(sum(deltas.filter((delta) => delta > 0)));
   const drained = formatSigned(sum(deltas.filter((delta) => delta < 0)));
   const lines = [`${charged} charged`, `${drained} drained`];
-  if (reserveRestarted) lines.unshift(`Restarted at ${reserveOpen}`);
+  if (reserveRestarted) lines.unshift(`Started at ${reserveOpen}`);
   return (
     <ScoreCard kind="reserve" date={score.date} half>
       {reserve === null ? (

@@ -20,7 +20,7 @@ export function ShownDayNotice({ date }: { date: string }) {
   return (
     <Notice
       icon="time-outline"
-      message={`Your data ends on ${formatLongDate(date, { year: true })}, so this is that day.`}
+      message={`Your data ends on ${formatLongDate(date, { year: true })}.`}
       action={
         hasHealthStore ? undefined : { label: 'Import', onPress: () => router.push('/import') }
       }

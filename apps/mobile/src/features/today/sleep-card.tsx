@@ -1,14 +1,16 @@
 import type { DayScore, Night } from '@recovery/core';
-
 import { StackedBar } from '@/components/chart/stacked-bar';
 import { formatDuration, noValue } from '@/components/format';
 import { Text } from '@/components/text';
+import { isFirstReading } from '@/features/score-detail/input-words';
+import { noNightTitle } from '@/features/score-detail/missing-words';
 import { ScoreCard } from './score-card';
+import { useIsNightAwaited } from './use-night-awaited';
 
-function againstUsual({ sleep, usualSleepMin, correction }: DayScore): string {
-  if (!sleep) return correction?.kind === 'ignore' ? 'Night ignored' : 'No night recorded';
+function againstUsual({ usualSleepMin, inputs }: DayScore, sleep: Night): string {
+  if (sleep.asleep > 0 && inputs.sleep && isFirstReading(inputs.sleep)) return 'No usual yet';
   const difference = sleep.asleep - (usualSleepMin ?? sleep.asleep);
-  if (difference === 0) return 'Your usual';
+  if (difference === 0) return 'The same as usual';
   return `${formatDuration(difference)} ${difference > 0 ? 'above' : 'below'} usual`;
 }
 
@@ -36,7 +38,8 @@ function StagesBar({ night }: { night: Night | null }) {
 
 export function SleepCard({ score }: { score: DayScore }) {
   const { sleep, sleepDebtMin, debtNights } = score;
-  const lines = [againstUsual(score)];
+  const isAwaited = useIsNightAwaited(score.date);
+  const lines = [sleep ? againstUsual(score, sleep) : noNightTitle(score, isAwaited)];
   if (sleep?.kind === 'estimated') lines.push('Estimated from time in bed');
   if (debtNights.some(({ asleep }) => asleep !== null))
     lines.push(sleepDebtMin > 0 ? `Debt ${formatDuration(sleepDebtMin)}` : 'No debt');

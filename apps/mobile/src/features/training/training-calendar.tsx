@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { capitalise, formatList, formatLongDate } from '@/components/format';
 import { Legend } from '@/components/legend';
-import { MonthGrid } from '@/components/month-grid';
-import { Text } from '@/components/text';
+import { DayNumber, MonthGrid } from '@/components/month-grid';
 import { Touchable } from '@/components/touchable';
 import { radius, space, useColors, wash } from '@/theme';
 import { trainingTotals } from './weeks';
@@ -45,9 +44,7 @@ export function TrainingCalendar({ month, days, chosen, today, onChoose }: Props
               />
             ))}
           </View>
-          <Text variant="value" color={isFuture ? 'textTertiary' : 'text'}>
-            {dayOfMonth}
-          </Text>
+          <DayNumber day={dayOfMonth} color={isFuture ? 'textTertiary' : 'text'} />
         </View>
       </Touchable>
     );
@@ -66,7 +63,7 @@ export function TrainingCalendar({ month, days, chosen, today, onChoose }: Props
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.xs },
   legend: { paddingHorizontal: space.md },
-  target: { minWidth: 0, padding: 2, borderRadius: radius.control },
+  target: { minWidth: 0, padding: 1, borderRadius: radius.control },
   tile: {
     minHeight: 44,
     alignItems: 'center',

@@ -1,10 +1,8 @@
 import type { DayScore } from '@recovery/core';
 import { useMemo, useState } from 'react';
 import { Card } from '@/components/card';
-import { formatDuration, formatLongDate, formatMonth, shiftMonth } from '@/components/format';
-import { IconButton } from '@/components/icon-button';
+import { formatDuration, formatLongDate, shiftMonth } from '@/components/format';
 import { QueryState } from '@/components/query-state';
-import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { StatRow } from '@/components/stat-row';
@@ -16,6 +14,7 @@ import { useCalendar } from '@/features/scores/use-member';
 import { useScores } from '@/features/scores/use-scores';
 import { useShownDay } from '@/features/scores/use-shown-day';
 import { NoData } from '@/features/today/no-data';
+import { MonthStepper } from './month-stepper';
 import { TrainingCalendar } from './training-calendar';
 import { trainingTotals, weeksOf } from './weeks';
 import { WeeksSection } from './weeks-section';
@@ -73,7 +72,7 @@ export function TrainingScreen() {
   const query = useMonth(month);
 
   function step(months: number) {
-    const next = shiftMonth(month, months);
+    const next = shiftMonth(query.data?.month ?? month, months);
     setPicked(next === monthOf(shown.date) ? null : `${next}-01`);
   }
 
@@ -90,23 +89,12 @@ export function TrainingScreen() {
             <TwoColumns
               left={
                 <>
-                  <Row spread>
-                    <IconButton
-                      icon="chevron-back"
-                      label="Previous month"
-                      disabled={month <= monthOf(shown.first ?? chosen)}
-                      onPress={() => step(-1)}
-                    />
-                    <Text variant="heading" heading={2} aria-live="polite">
-                      {formatMonth(loaded)}
-                    </Text>
-                    <IconButton
-                      icon="chevron-forward"
-                      label="Next month"
-                      disabled={month >= monthOf(shown.today)}
-                      onPress={() => step(1)}
-                    />
-                  </Row>
+                  <MonthStepper
+                    month={loaded}
+                    first={monthOf(shown.first ?? chosen)}
+                    last={monthOf(shown.today)}
+                    onStep={step}
+                  />
                   <MonthTotals month={loaded} days={days} />
                   <TrainingCalendar
                     month={loaded}

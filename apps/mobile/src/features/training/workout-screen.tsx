@@ -50,7 +50,7 @@ function WorkoutDetail({ workout, score }: { workout: ScoredWorkout; score: DayS
       <ListCard>
         <ListRow
           title="The day’s strain"
-          subtitle="Strain added is the day’s strain up to and with this workout, less that without it."
+          subtitle="Strain added is how far this workout raised it at the time."
           value={String(score.strain)}
           onPress={() => openDetail('/score/strain', score.date)}
         />

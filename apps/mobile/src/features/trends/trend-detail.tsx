@@ -7,19 +7,31 @@ import { ListRow } from '@/components/list-row';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
 import { type Measure, measures, withUnit } from '@/features/score-detail/input-words';
+import { useToday } from '@/features/scores/use-member';
 import { TrendChart } from './chart/trend-chart';
-import type { Trend } from './trend';
+import { type Metric, metrics, type Trend } from './trend';
 
 export function TrendDetail({ trend }: { trend: Trend }) {
   const [listed, setListed] = useState(false);
   const { metric, days, values, average, mixed } = trend;
   const measure: Measure = measures[metric];
   const { format, unit } = measure;
+  const { color, grows }: Metric = metrics[metric];
   const gaps = days.length - values.length;
+  const today = useToday();
+
+  function stat(label: string, value: number) {
+    const { date } = days.filter((day) => day.value === value).at(-1)!;
+    const note = date === today && grows ? 'today so far' : formatDate(date);
+    return { label, value: format(value), unit, note };
+  }
+
   return (
     <>
+      {' '}
       <Hero
         label={`Average ${measure.name}`}
+        color={color}
         value={format(average)}
         unit={unit}
         comparison={`The dashed line, over ${plural(values.length, 'day')}${gaps > 0 ? `, with ${gaps} missing` : ''}`}
@@ -36,9 +48,9 @@ export function TrendDetail({ trend }: { trend: Trend }) {
       </Card>
       <StatRow
         stats={[
-          { label: 'Lowest', value: format(Math.min(...values)), unit },
-          { label: 'Highest', value: format(Math.max(...values)), unit },
-          { label: 'Latest', value: format(values.at(-1)!), unit },
+          stat('Lowest', Math.min(...values)),
+          stat('Highest', Math.max(...values)),
+          stat('Latest', values.at(-1)!),
         ]}
       />
       <ListCard>

@@ -2,8 +2,10 @@ import { type DayScore, mean, shiftDate } from '@recovery/core';
 import { measures } from '@/features/score-detail/input-words';
 import type { ColorRole } from '@/theme';
 
-interface Metric {
+export interface Metric {
   color: ColorRole;
+  /** Whether the value builds up through the day. */
+  grows?: boolean;
   /** Null where the day has no value, which is a gap and never a zero. */
   valueOf: (day: DayScore) => number | null | undefined;
   /** How the value was measured, where a day's way can differ from another's. */
@@ -17,11 +19,11 @@ const seriesOf = (input: 'hrv' | 'rhr') => (day: DayScore) => {
 
 export const metrics = {
   recovery: { color: 'text', valueOf: (day) => day.recovery },
-  strain: { color: 'strain', valueOf: (day) => (day.counts ? day.strain : null) },
+  strain: { color: 'strain', grows: true, valueOf: (day) => (day.counts ? day.strain : null) },
   hrv: { color: 'accent', valueOf: (day) => day.inputs.hrv?.today, wayOf: seriesOf('hrv') },
   rhr: { color: 'accent', valueOf: (day) => day.inputs.rhr?.today, wayOf: seriesOf('rhr') },
   sleep: { color: 'sleep', valueOf: (day) => day.sleep?.asleep, wayOf: (day) => day.sleep?.kind },
-  steps: { color: 'accent', valueOf: (day) => day.steps },
+  steps: { color: 'accent', grows: true, valueOf: (day) => day.steps },
 } satisfies Record<string, Metric>;
 
 export type MetricName = keyof typeof metrics;

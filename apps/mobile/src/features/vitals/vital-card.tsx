@@ -1,8 +1,8 @@
-import { BASELINE_DAYS, CALIBRATION_DAYS, type DayScore } from '@recovery/core';
-import { dayLabelOf } from '@/features/score-detail/detail-props';
-import { InputCard, MissingInputCard } from '@/features/score-detail/input-card';
-import { inputNotes, measures } from '@/features/score-detail/input-words';
+import { BASELINE_DAYS, type DayScore } from '@recovery/core';
+import { MissingInputCard } from '@/features/score-detail/input-card';
+import { measures } from '@/features/score-detail/input-words';
 import { neverShared } from '@/features/score-detail/missing-words';
+import { ReadingCard } from '@/features/score-detail/reading-card';
 import { useNow } from '@/platform/clock';
 import { type Vital, vitals } from './vitals';
 
@@ -24,16 +24,5 @@ export function VitalCard({ vital, score, days }: Props) {
       : neverShared(measure.name, month);
     return <MissingInputCard title={measure.title} {...missing} />;
   }
-  const { validDays } = reading;
-  return (
-    <InputCard
-      measure={measure}
-      reading={reading}
-      dayLabel={dayLabelOf(score, now)}
-      notes={inputNotes(score, vital, reading)}
-      status={
-        validDays < CALIBRATION_DAYS ? `Calibrating ${validDays}/${CALIBRATION_DAYS}` : undefined
-      }
-    />
-  );
+  return <ReadingCard input={vital} reading={reading} score={score} now={now} />;
 }

@@ -15,6 +15,7 @@ import { EmptyDay } from '@/features/score-detail/empty-day';
 import { useCalendar } from '@/features/scores/use-member';
 import { useScores } from '@/features/scores/use-scores';
 import { NoData } from '@/features/today/no-data';
+import { ShownDayNotice } from '@/features/today/shown-day-notice';
 import { useViewedDay } from '@/features/today/use-viewed-day';
 import { OTHER_READING_DAYS, otherReadings } from './other-readings';
 import { VitalCard } from './vital-card';
@@ -56,6 +57,7 @@ export function VitalsScreen({ date }: { date?: string }) {
   return (
     <Screen back title="Vitals" subtitle={sample ? 'Sample data' : undefined}>
       {hasData && <DayStepper {...day} />}
+      <ShownDayNotice date={day.date} />
       <QueryState query={query}>
         {({ days, score }) => (
           <>

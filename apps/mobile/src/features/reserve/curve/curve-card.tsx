@@ -1,10 +1,8 @@
 import { type CurvePoint, MINUTE, MINUTES_PER_DAY } from '@recovery/core';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 import { Line } from 'react-native-svg';
 import { Card } from '@/components/card';
-import { ChartFrame } from '@/components/chart/chart-frame';
-import { Scrubber } from '@/components/chart/scrubber';
+import { ScrubbedChart } from '@/components/chart/scrubbed-chart';
 import { formatDuration } from '@/components/format';
 import { Legend } from '@/components/legend';
 import { Text } from '@/components/text';
@@ -28,7 +26,7 @@ function ScrubbedCurve({ trace }: { trace: DayTrace }) {
   const { score, until } = trace.view;
   const [minute, setMinute] = useState<number | null>(null);
   const time = minute === null ? until : score.start + minute * MINUTE;
-  const { level, title, detail } = readout(trace, time);
+  const { level, ...words } = readout(trace, time);
 
   function draw(width: number) {
     const plot = plotOf(score, width, HEIGHT);
@@ -43,31 +41,21 @@ function ScrubbedCurve({ trace }: { trace: DayTrace }) {
   }
 
   return (
-    <>
-      <View testID="reserve-readout">
-        <Text variant="value">{title}</Text>
-        <Text variant="caption">{detail}</Text>
-      </View>
-      <ChartFrame
-        height={HEIGHT}
-        summary={daySummary(trace)}
-        testID="reserve-curve"
-        overlay={
-          <Scrubber
-            label="Time of day"
-            min={0}
-            max={(score.end - score.start) / MINUTE}
-            step={KEY_STEP_MINUTES}
-            value={Math.floor((time - score.start) / MINUTE)}
-            valueText={`${title}. ${detail}`}
-            onChange={setMinute}
-            inset={{ right: LEVELS_WIDTH }}
-          />
-        }
-      >
-        {draw}
-      </ChartFrame>
-    </>
+    <ScrubbedChart
+      name="reserve"
+      readout={words}
+      height={HEIGHT}
+      summary={daySummary(trace)}
+      label="Time of day"
+      min={0}
+      max={(score.end - score.start) / MINUTE}
+      step={KEY_STEP_MINUTES}
+      value={Math.floor((time - score.start) / MINUTE)}
+      onChange={setMinute}
+      inset={{ right: LEVELS_WIDTH }}
+    >
+      {draw}
+    </ScrubbedChart>
   );
 }
 
@@ -82,7 +70,7 @@ export function CurveCard({ view, ahead }: { view: ReserveView; ahead?: readonly
       <Legend
         items={[
           ...shaded.map((kind) => ({ label: shadeLabels[kind], color: kind })),
-          ...(view.usual ? [{ label: 'Your usual', color: 'textTertiary' as const }] : []),
+          ...(view.usual ? [{ label: 'Usual', color: 'textTertiary' as const }] : []),
         ]}
       />
       {length !== MINUTES_PER_DAY && (

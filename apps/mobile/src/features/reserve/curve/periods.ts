@@ -1,4 +1,4 @@
-import { HOUR, isStressful, shiftDate, type Span } from '@recovery/core';
+import { type DayScore, HOUR, isStressful, shiftDate, type Span } from '@recovery/core';
 import { capitalise } from '@/components/format';
 import type { ReserveView } from '../use-reserve-view';
 
@@ -6,6 +6,13 @@ import type { ReserveView } from '../use-reserve-view';
 export interface Period extends Span {
   kind: 'sleep' | 'strain' | 'stress';
   label: string;
+}
+
+/** An hour drains only once the night, nap or workout that runs into it has ended. */
+export function firstFreeInstant({ sleep, naps, workouts }: DayScore, from: number): number {
+  const sleeps = [...(sleep ? [sleep] : []), ...naps];
+  const busy = [...sleeps.map(({ bedtime, wake }) => ({ start: bedtime, end: wake })), ...workouts];
+  return busy.find(({ start, end }) => start <= from && from < end)?.end ?? from;
 }
 
 /** Sleep, then workouts, then stressful hours, each cut to the day so far. */
@@ -23,7 +30,12 @@ export function periodsOf({ score, days, until }: ReserveView): Period[] {
       return { kind: 'strain', label: capitalise(activity), start, end };
     }),
     ...score.hours.filter(isStressful).map(({ start, stress }): Period => {
-      return { kind: 'stress', label: `Stress ${stress}`, start, end: start + HOUR };
+      return {
+        kind: 'stress',
+        label: `Stress ${stress}`,
+        start: firstFreeInstant(score, start),
+        end: start + HOUR,
+      };
     }),
   ];
   return periods

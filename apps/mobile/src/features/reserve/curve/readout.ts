@@ -1,4 +1,4 @@
-import { type CurvePoint, levelAt, reserveExtremes } from '@recovery/core';
+import { type CurvePoint, HOUR, levelAt, reserveExtremes } from '@recovery/core';
 import { capitalise, formatList } from '@/components/format';
 import type { ReserveView } from '../use-reserve-view';
 import { dayClock } from '../words';
@@ -10,6 +10,13 @@ export interface DayTrace {
   ahead?: readonly CurvePoint[];
 }
 
+/** Outside the shaded periods, only heart rate shows that the member was awake. */
+function stateAt({ score, until, isOver }: ReserveView, time: number): string {
+  if (time === until) return isOver ? 'close' : 'latest';
+  const hour = score.hours[Math.floor((time - score.start) / HOUR)];
+  return hour?.hr ? 'awake' : 'no reading';
+}
+
 /** What the chart shows at an instant. There is no level past the end of the projection. */
 export function readout({ view, periods, ahead }: DayTrace, time: number) {
   const isAhead = time > view.until;
@@ -19,7 +26,7 @@ export function readout({ view, periods, ahead }: DayTrace, time: number) {
 
   const figure = level === null ? 'still to come' : `${isAhead ? 'about ' : ''}${level}`;
   const facts = [
-    isAhead ? 'later today' : (period?.label ?? 'awake'),
+    isAhead ? 'later today' : (period?.label ?? stateAt(view, time)),
     ...(view.usual ? [`usually ${levelAt(view.usual, time)} at this time`] : []),
   ];
   const title = `${dayClock(view, time)} · ${figure}`;

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
+import { useCramped } from '@/components/use-cramped';
 
 export const firstPlans = {
   workout: { kind: 'workout', minutes: 45, zone: 2 },
@@ -30,31 +31,37 @@ interface Props {
 export function PlanPicker({ plan, score, onChange }: Props) {
   const { least, most } = lengths[plan.kind];
   const change = (by: number) => onChange({ ...plan, minutes: plan.minutes + by });
+  const cramped = useCramped();
+  const length = (
+    <Column gap="xs" fill={!cramped} style={cramped && { width: '100%' }}>
+      <Text variant="heading" align="center" aria-live="polite" testID="plan-length">
+        {formatDuration(plan.minutes)}
+      </Text>
+      <Text variant="caption" align="center">
+        {plan.kind === 'workout'
+          ? `in zone ${plan.zone}, from ${zoneFloor(plan.zone, score.maxHeartRate)} bpm`
+          : 'asleep'}
+      </Text>
+    </Column>
+  );
   return (
     <Column>
+      {' '}
       <SegmentedControl
         label="Preview"
         options={kindOptions}
         value={plan.kind}
         onChange={(kind) => onChange(firstPlans[kind])}
       />
-      <Row spread>
+      <Row spread wrap={cramped}>
+        {cramped && length}
         <IconButton
           icon="remove"
           label="Five minutes less"
           disabled={plan.minutes <= least}
           onPress={() => change(-STEP)}
         />
-        <Column gap="xs" fill>
-          <Text variant="heading" align="center" aria-live="polite" testID="plan-length">
-            {formatDuration(plan.minutes)}
-          </Text>
-          <Text variant="caption" align="center">
-            {plan.kind === 'workout'
-              ? `in zone ${plan.zone}, from ${zoneFloor(plan.zone, score.maxHeartRate)} bpm`
-              : 'asleep'}
-          </Text>
-        </Column>
+        {!cramped && length}
         <IconButton
           icon="add"
           label="Five minutes more"

@@ -6,10 +6,12 @@ import {
   reserveCurve,
   type ReserveDay,
   restOfDayEnd,
+  shiftDate,
 } from '@recovery/core';
 import { useMemo } from 'react';
 import { useMember } from '@/features/scores/use-member';
 import { useDigestsBefore, usePacksForDay } from '@/features/scores/use-scores';
+import { useNow } from '@/platform/clock';
 import type { ReserveView } from '../use-reserve-view';
 
 /** The day as it will be scored at some later time, and its curve from now until then. */
@@ -31,24 +33,27 @@ export function project(soFar: DaySoFar, until: number, plan?: DayPlan): Project
   return { day, curve: [{ time: soFar.now, level: soFar.score.reserve ?? day.reserve }, ...ahead] };
 }
 
-/** The rest of a day that is under way; null for one that is over. */
-export function useOutlook({ score, calendar, until: now, isOver }: ReserveView) {
+/** The rest of a day that is under way; null unless `wanted`. */
+export function useOutlook({ score, calendar, until }: ReserveView, wanted: boolean) {
+  const now = Math.max(useNow(), until);
   const member = useMember();
-  const packs = usePacksForDay(score.date, calendar, !isOver);
-  const digests = useDigestsBefore(score.date, !isOver);
+  const packs = usePacksForDay(score.date, calendar, wanted);
+  const digests = useDigestsBefore(score.date, wanted);
+  const nights = useDigestsBefore(shiftDate(score.date, 1), wanted);
 
   const data = useMemo((): Outlook | null | undefined => {
-    if (isOver) return null;
-    if (!packs.data || !digests.data) return undefined;
+    if (!wanted) return null;
+    if (!packs.data || !digests.data || !nights.data) return undefined;
     const soFar = { score, packs: packs.data, earlier: digests.data, member, now };
-    const end = restOfDayEnd(soFar, calendar);
+    const end = restOfDayEnd(soFar, nights.data, calendar);
     const projection = project(soFar, end.until);
     return projection && { ...projection, ...end, soFar };
-  }, [isOver, packs.data, digests.data, score, member, now, calendar]);
+  }, [wanted, packs.data, digests.data, nights.data, score, member, now, calendar]);
 
+  const reads = [packs, digests, nights];
   return {
     data,
-    isError: packs.isError || digests.isError,
-    refetch: () => Promise.all([packs.refetch(), digests.refetch()]),
+    isError: reads.some((read) => read.isError),
+    refetch: () => Promise.all(reads.map((read) => read.refetch())),
   };
 }

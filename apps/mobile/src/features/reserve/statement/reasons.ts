@@ -5,9 +5,16 @@ import {
   type StatementRow,
   isStressful,
 } from '@recovery/core';
-import { capitalise, formatDate, formatDuration, formatNumber } from '@/components/format';
+import {
+  capitalise,
+  clockChangeIn,
+  formatDate,
+  formatDuration,
+  formatNumber,
+} from '@/components/format';
+import { firstFreeInstant } from '../curve/periods';
 import type { ReserveView } from '../use-reserve-view';
-import { dayClock } from '../words';
+import { dayClock, yardstick } from '../words';
 
 /** A row's words, and the screen with the night, workout or hour behind it. */
 export interface Reason {
@@ -34,16 +41,21 @@ function stressReason({ score }: ReserveView, index: number): string {
   return `${facts.join(', ')}: stress ${stress}`;
 }
 
-const spanOf = (view: ReserveView, first: ReserveEvent, last = first) =>
-  `${dayClock(view, eventStart(view.score, first))}–${dayClock(view, last.time)}`;
+function spanOf(view: ReserveView, first: ReserveEvent, last = first): string {
+  const start = eventStart(view.score, first);
+  const isHourly = first.cause === 'stress' || first.cause === 'activity';
+  const from = isHourly ? firstFreeInstant(view.score, start) : start;
+  const change = clockChangeIn(view.calendar, { start: from, end: last.time });
+  return `${dayClock(view, from)}–${dayClock(view, last.time)}${change ? `, ${change}` : ''}`;
+}
 
 export function eventReason(view: ReserveView, event: ReserveEvent): Reason {
   const { score } = view;
   const { cause, index, time } = event;
   const on = `date=${score.date}`;
   const clock = cause === 'recovery' ? dayClock(view, time) : spanOf(view, event);
-  const ofUsualDay = (load: number) =>
-    `load ${formatNumber(load, load < 10 ? 1 : 0)}, against ${formatNumber(score.usualLoad)} in your usual day`;
+  const ofADay = (load: number) =>
+    `load ${formatNumber(load, load < 10 ? 1 : 0)}, against ${yardstick(score)}`;
 
   switch (cause) {
     case 'night': {
@@ -63,11 +75,11 @@ export function eventReason(view: ReserveView, event: ReserveEvent): Reason {
     }
     case 'workout': {
       const { id, activity, minutes, load } = score.workouts[index]!;
-      const why = `${formatDuration(minutes)}, ${ofUsualDay(load)}`;
+      const why = `${formatDuration(minutes)}, ${ofADay(load)}`;
       return { title: capitalise(activity), clock, why, href: `/workout/${id}?${on}` };
     }
     case 'activity': {
-      const why = capitalise(ofUsualDay(score.hours[index]!.activity));
+      const why = capitalise(ofADay(score.hours[index]!.activity));
       return { title: 'Activity', clock, why, href: `/score/strain?${on}` };
     }
     case 'stress': {

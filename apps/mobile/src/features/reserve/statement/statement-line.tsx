@@ -6,6 +6,7 @@ import { chevron } from '@/components/list-row';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useCramped } from '@/components/use-cramped';
 import { type ColorRole, space, useColors } from '@/theme';
 
 interface Props {
@@ -30,15 +31,22 @@ export function StatementLine(props: Props) {
   const { clock, title, why, color, badge, delta, level, onPress, expanded, nested, testID } =
     props;
   const colors = useColors();
+  const cramped = useCramped();
+  const heading = (
+    <Row wrap align="baseline" style={[styles.heading, !cramped && styles.beside]}>
+      <Text variant="strong">{title}</Text>
+      <Text variant="caption" style={styles.clock}>
+        {clock}
+      </Text>
+    </Row>
+  );
   const content = (
     <>
       <View style={[styles.rail, color && { backgroundColor: colors[color] }]} />
       <View style={styles.body}>
+        {cramped && heading}
         <Row align="flex-start">
-          <Row wrap align="baseline" style={styles.heading}>
-            <Text variant="strong">{title}</Text>
-            <Text variant="caption">{clock}</Text>
-          </Row>
+          {!cramped && heading}
           {delta !== undefined && (
             <Text variant="value" color={delta > 0 ? 'reserve' : 'text'} testID="line-delta">
               {formatSigned(delta)}
@@ -47,7 +55,7 @@ export function StatementLine(props: Props) {
           <Text
             variant="value"
             color={delta === undefined ? 'text' : 'textSecondary'}
-            align="right"
+            align={cramped ? undefined : 'right'}
             style={styles.level}
             testID="line-level"
           >
@@ -62,7 +70,7 @@ export function StatementLine(props: Props) {
       </View>
     </>
   );
-  const frame = { testID, style: [styles.line, nested && styles.nested] };
+  const frame = { testID, style: [styles.line, nested && !cramped && styles.nested] };
   if (!onPress) return <View {...frame}>{content}</View>;
   return (
     <Touchable {...frame} aria-expanded={expanded} onPress={onPress}>
@@ -83,7 +91,9 @@ const styles = StyleSheet.create({
   nested: { paddingLeft: space.xxl },
   rail: { width: 3, alignSelf: 'stretch', borderRadius: 2 },
   body: { flex: 1, gap: 3 },
-  heading: { flex: 1, rowGap: 0 },
+  heading: { rowGap: 0 },
+  clock: { flexShrink: 1 },
+  beside: { flex: 1 },
   level: { minWidth: 32 },
   arrow: { width: 16, paddingTop: 3 },
 });

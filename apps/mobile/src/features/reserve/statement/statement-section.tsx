@@ -91,7 +91,7 @@ export function StatementSection({ view }: { view: ReserveView }) {
           ),
         )}
         <StatementLine
-          title={isOver ? 'Close' : 'Now'}
+          title={isOver ? 'Close' : 'So far'}
           clock={dayClock(view, until)}
           level={score.reserve}
           testID="statement-close"

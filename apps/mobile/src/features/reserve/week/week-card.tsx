@@ -4,6 +4,7 @@ import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { formatDate, noValue } from '@/components/format';
 import { Legend } from '@/components/legend';
+import { useCramped } from '@/components/use-cramped';
 import { useColors } from '@/theme';
 import { LevelGrid, type Plot, plotOf } from '../curve/plot';
 import type { ReserveView } from '../use-reserve-view';
@@ -71,6 +72,7 @@ function DayBar({ plot, week, index }: { plot: Plot; week: WeekDay[]; index: num
 /** Each day's low to high, with a line where its close carries into the next. */
 export function WeekCard({ view }: { view: ReserveView }) {
   const week = weekDays(view);
+  const cramped = useCramped();
   const summary = week.map((day) => `${formatDate(day.date)}: ${describeLevels(day)}`).join('. ');
 
   function draw(width: number) {
@@ -94,6 +96,8 @@ export function WeekCard({ view }: { view: ReserveView }) {
     );
   }
 
+  // Seven labelled bars need the room, and the rows that follow hold the same figures.
+  if (cramped) return null;
   return (
     <Card>
       <ChartFrame height={HEIGHT} summary={summary} testID="reserve-week">

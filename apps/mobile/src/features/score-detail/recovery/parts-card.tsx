@@ -6,6 +6,7 @@ import { Card } from '@/components/card';
 import { formatSigned } from '@/components/format';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { useCramped } from '@/components/use-cramped';
 import { useColors } from '@/theme';
 import { measures } from '../input-words';
 
@@ -19,6 +20,7 @@ function partName({ input, points }: RecoveryPart, score: DayScore): string {
 
 /** The sum behind the score: 50, each part, and the total. */
 export function PartsCard({ score }: { score: DayScore }) {
+  const cramped = useCramped();
   const scale = Math.max(leastScale, ...score.recoveryParts.map(({ points }) => Math.abs(points)));
   return (
     <Card>
@@ -30,11 +32,13 @@ export function PartsCard({ score }: { score: DayScore }) {
           amount={formatSigned(part.points)}
           testID="recovery-part"
         >
-          <PartBar share={part.points / scale} />
+          {!cramped && (part.input === 'limit' || score.inputs[part.input]) && (
+            <PartBar share={part.points / scale} />
+          )}
         </SumRow>
       ))}
       <Divider />
-      <Row spread>
+      <Row spread wrap>
         <Text variant="strong">Recovery</Text>
         <Text variant="figure" testID="recovery-total">
           {score.recovery}
@@ -87,7 +91,7 @@ function PartBar({ share }: { share: number }) {
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  amount: { minWidth: 36 },
+  amount: { minWidth: 32 },
   track: { width: '36%', height: 20, justifyContent: 'center' },
   axis: { position: 'absolute', left: '50%', top: -6, bottom: -6, width: 1 },
   bar: { position: 'absolute', height: 10, borderRadius: 3 },

@@ -1,10 +1,11 @@
 import { HowItsScored } from '@/components/how-its-scored';
 import { Section } from '@/components/section';
 import { TwoColumns } from '@/components/two-columns';
-import { dayLabelOf, type DetailProps } from '../detail-props';
-import { InputCard, MissingInputCard } from '../input-card';
-import { inputNotes, measures, recoveryInputs } from '../input-words';
+import { type DetailProps } from '../detail-props';
+import { MissingInputCard } from '../input-card';
+import { measures, recoveryInputs } from '../input-words';
 import { missingInput } from '../missing-words';
+import { ReadingCard } from '../reading-card';
 import { ScoreChanges } from '../score-changes';
 import { PartsCard } from './parts-card';
 import { recoverySteps } from './recovery-steps';
@@ -22,15 +23,7 @@ export function RecoveryDetail({ score, earlier, now }: DetailProps) {
         />
       );
     }
-    return (
-      <InputCard
-        key={input}
-        measure={measures[input]}
-        reading={comparison}
-        dayLabel={dayLabelOf(score, now)}
-        notes={inputNotes(score, input, comparison)}
-      />
-    );
+    return <ReadingCard key={input} input={input} reading={comparison} score={score} now={now} />;
   });
 
   return (

@@ -11,6 +11,7 @@ const top = 18;
 const floor = 104;
 const leastOwnWidth = 10;
 const widestBar = 22;
+const bothLabelsWidth = 160;
 
 interface Props {
   score: DayScore;
@@ -74,9 +75,11 @@ export function LoadDistribution({ score, history, dayLabel }: Props) {
         >
           {dayLabel}
         </ChartLabel>
-        <ChartLabel x={0} y={floor + 16} anchor="start">
-          Lightest day
-        </ChartLabel>
+        {width >= bothLabelsWidth && (
+          <ChartLabel x={0} y={floor + 16} anchor="start">
+            Lightest day
+          </ChartLabel>
+        )}
         <ChartLabel
           x={width}
           y={floor + 16}

@@ -1,4 +1,10 @@
-import { dayOfDate, loadHistory, strainInputs, type DayScore } from '@recovery/core';
+import {
+  type AgainstUsual,
+  dayOfDate,
+  type DayScore,
+  loadHistory,
+  strainInputs,
+} from '@recovery/core';
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
 import { formatNumber, plural } from '@/components/format';
@@ -54,20 +60,26 @@ const firstDay = ({ workoutLoad, activityLoad }: DayScore) => ({
 
 function Inputs({ score, earlier, now, history }: DetailProps & { history: number[] }) {
   const { load, workouts, activity } = strainInputs(score, history, earlier);
-  const shared = { dayLabel: dayLabelOf(score, now), color: 'strain' } as const;
+  const dayLabel = dayLabelOf(score, now);
+  const underWay = isUnderWay(score, now);
+  // A load only grows, so until the day ends "above usual" is the one verdict that holds.
+  const against = (reading: AgainstUsual) =>
+    ({
+      reading,
+      dayLabel,
+      color: 'strain',
+      status: underWay && reading.status !== 'above' ? 'So far' : undefined,
+    }) as const;
   return (
     <Section
       title="Against your usual"
-      note={
-        isUnderWay(score, now) ? 'Today is still going, and is set against whole days.' : undefined
-      }
+      note={underWay && load ? 'Today is still going, and is set against whole days.' : undefined}
     >
       {load && load.highest + load.today > 0 ? (
         <InputCard
-          {...shared}
+          {...against(load)}
           measure={measures.dayLoad}
-          reading={load}
-          chart={<LoadDistribution score={score} history={history} dayLabel={shared.dayLabel} />}
+          chart={<LoadDistribution score={score} history={history} dayLabel={dayLabel} />}
           notes={[
             `Each grey bar is one of your last ${plural(history.length, 'recorded day')}, and usual is their median.`,
           ]}
@@ -77,9 +89,8 @@ function Inputs({ score, earlier, now, history }: DetailProps & { history: numbe
       )}
       {workouts && score.workouts.length > 0 && (
         <InputCard
-          {...shared}
+          {...against(workouts)}
           measure={measures.workouts}
-          reading={workouts}
           notes={['Usual is the median of your days with a workout in the 30 before.']}
         />
       )}
@@ -91,9 +102,8 @@ function Inputs({ score, earlier, now, history }: DetailProps & { history: numbe
       )}
       {score.hasWatch && activity && (
         <InputCard
-          {...shared}
+          {...against(activity)}
           measure={measures.activity}
-          reading={activity}
           notes={[
             'From your heart rate outside workouts. Usual is the median of the 30 days before.',
           ]}

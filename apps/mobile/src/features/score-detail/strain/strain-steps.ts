@@ -16,7 +16,7 @@ export function strainMeaning(
 ): string {
   const amount = `a load of ${formatNumber(load)}`;
   if (strainCalibrating) {
-    return `On a fixed scale, with ${amount}, until there are ${CALIBRATION_DAYS} recorded days to compare it with. You have ${historyDays}.`;
+    return `From ${amount}, on a fixed scale until you have ${CALIBRATION_DAYS} earlier days to compare with. You have ${historyDays || 'none yet'}.`;
   }
   const lighter = history.filter((each) => each < load).length;
   const days = `your last ${plural(historyDays, 'recorded day')}`;

@@ -19,7 +19,7 @@ function listOptions(options: readonly TargetOption[], amount: (option: TargetOp
   return options
     .map((option, index) => {
       const unit = index > 0 ? '' : option.toMinutes === 1 ? ' more minute' : ' more minutes';
-      return `${amount(option)}${unit} in zone ${option.zone}`;
+      return `${amount(option)}${unit} in zone\u00a0${option.zone}`;
     })
     .join(',\nor ');
 }
@@ -71,6 +71,6 @@ export function targetAdvice({ score, earlier, digests, now }: Omit<DetailProps,
   const words = planWords(plan);
   const like =
     example &&
-    `About the size of your ${example.activity} on ${formatDate(example.date, 'd MMM')} (${formatDuration(example.minutes)}).`;
+    `Like your ${formatDuration(example.minutes)} ${example.activity} session on ${formatDate(example.date, 'd MMM')}.`;
   return { headline: words.headline, detail: like ?? words.detail, options: plan.options };
 }

@@ -20,7 +20,7 @@ interface Props {
 /** The room at the sides of the plot; the right holds the label of the usual line. */
 export const plotInset = { left: 6, right: 36 };
 const axisHeight = 20;
-const tickEvery = 6;
+const tickWidth = 44;
 
 export const lastHourOf = ({ start, end }: DayScore) => Math.ceil((end - start) / HOUR) - 1;
 
@@ -36,16 +36,17 @@ export function StressChart({ score, calendar, height, cursor = null, overlay }:
   const spoken = hours
     .filter(({ stress }) => stress !== null)
     .map((hour) => `${hourClock(calendar, hour)} ${hour.stress}`);
-  const ticks = Array.from(
-    { length: Math.floor(lastHour / tickEvery) + 1 },
-    (_, tick) => tick * tickEvery,
-  );
 
   function draw(width: number) {
     const right = width - plotInset.right;
     const x = linearScale([0, lastHour], [plotInset.left, right]);
     const points = hours.map(({ stress }, index) =>
       stress === null ? null : ([x(index), y(stress)] as const),
+    );
+    const tickEvery = [6, 12].find((hours) => x(hours) - x(0) >= tickWidth) ?? 24;
+    const ticks = Array.from(
+      { length: Math.floor((lastHour - 1) / tickEvery) + 1 },
+      (_, tick) => tick * tickEvery,
     );
     const marked = cursor === null ? points.filter(Boolean).at(-1) : points[cursor];
     return (

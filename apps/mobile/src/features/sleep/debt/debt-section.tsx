@@ -16,6 +16,7 @@ import { debtRow } from './debt-rows';
 function weekInWords(week: readonly DebtNight[]): string {
   const short = week.filter(({ shortfall }) => shortfall > 0).length;
   const missing = week.filter(({ asleep }) => asleep === null).length;
+  if (missing === week.length) return 'No nights recorded';
   const words = short > 0 ? plural(short, 'short night') : 'No short nights';
   return missing > 0 ? `${words}, ${missing} missing` : words;
 }
@@ -56,14 +57,16 @@ export function DebtSection({ view, first, onOpen }: Props) {
             <Figure variant="large" value={total} testID="debt-total" />
             <Text variant="caption">{weekInWords(week)}</Text>
           </View>
-          <View>
-            <Figure
-              value={formatDuration(debtAfterNaps(week))}
-              color="textSecondary"
-              testID="debt-after-naps"
-            />
-            <Text variant="caption">Left after naps</Text>
-          </View>
+          {week.some(({ napMin }) => napMin > 0) && (
+            <View>
+              <Figure
+                value={formatDuration(debtAfterNaps(week))}
+                color="textSecondary"
+                testID="debt-after-naps"
+              />
+              <Text variant="caption">Left after naps</Text>
+            </View>
+          )}
         </Row>
         <SlipNotice view={view} />
         <Divider />

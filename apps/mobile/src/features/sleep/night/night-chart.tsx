@@ -1,14 +1,12 @@
 import { type Calendar, type DayPack, MINUTE, type Night } from '@recovery/core';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Circle, Line } from 'react-native-svg';
 import { Card } from '@/components/card';
-import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { clockTicks } from '@/components/chart/clock-ticks';
 import { linearScale } from '@/components/chart/scale';
-import { Scrubber } from '@/components/chart/scrubber';
-import { clockAt, formatDuration } from '@/components/format';
+import { ScrubbedChart } from '@/components/chart/scrubbed-chart';
+import { clockAt, clockChangeIn } from '@/components/format';
 import { Text } from '@/components/text';
 import { useColors } from '@/theme';
 import { Hypnogram, hypnogramHeight } from './hypnogram';
@@ -71,42 +69,33 @@ function Cursor({ trace, width, minute }: { trace: NightTrace; width: number; mi
   );
 }
 
-function ScrubbedChart({ trace }: { trace: NightTrace }) {
+function ScrubbedNight({ trace }: { trace: NightTrace }) {
   const { night } = trace;
   // A touch leaves the cursor where it was, and it must not carry over to another night.
   const [cursor, setCursor] = useState<{ night: Night; minute: number | null }>();
   const minute = cursor?.night === night ? cursor.minute : null;
-  const { title, detail } = readout(trace, minute);
+
   return (
-    <>
-      <View testID="night-readout">
-        <Text variant="value">{title}</Text>
-        <Text variant="caption">{detail}</Text>
-      </View>
-      <ChartFrame
-        height={plotHeight(trace) + AXIS_HEIGHT}
-        summary={nightSummary(trace)}
-        overlay={
-          <Scrubber
-            label="Time in the night"
-            min={0}
-            max={night.inBed - 1}
-            step={5}
-            value={minute}
-            valueText={`${title}. ${detail}`}
-            onChange={(next) => setCursor({ night, minute: next })}
-            inset={{ left: LABELS_WIDTH }}
-          />
-        }
-      >
-        {(width) => (
-          <>
-            <Drawing trace={trace} width={width} />
-            {minute !== null && <Cursor trace={trace} width={width} minute={minute} />}
-          </>
-        )}
-      </ChartFrame>
-    </>
+    <ScrubbedChart
+      name="night"
+      readout={readout(trace, minute)}
+      height={plotHeight(trace) + AXIS_HEIGHT}
+      summary={nightSummary(trace)}
+      label="Time in the night"
+      min={0}
+      max={night.inBed - 1}
+      step={5}
+      value={minute}
+      onChange={(next) => setCursor({ night, minute: next })}
+      inset={{ left: LABELS_WIDTH }}
+    >
+      {(width) => (
+        <>
+          <Drawing trace={trace} width={width} />
+          {minute !== null && <Cursor trace={trace} width={width} minute={minute} />}
+        </>
+      )}
+    </ScrubbedChart>
   );
 }
 
@@ -119,15 +108,11 @@ interface Props {
 /** The hypnogram with heart rate under it. */
 export function NightChart({ night, packs, calendar }: Props) {
   const trace = { night, calendar, pulse: nightPulse(packs, night) };
-  const shift = calendar.offsetAt(night.wake) - calendar.offsetAt(night.bedtime);
+  const change = clockChangeIn(calendar, { start: night.bedtime, end: night.wake });
   return (
     <Card testID="night-chart">
-      <ScrubbedChart trace={trace} />
-      {shift !== 0 && (
-        <Text variant="caption">
-          {`The clock went ${shift > 0 ? 'forward' : 'back'} ${formatDuration(shift)} in this night.`}
-        </Text>
-      )}
+      <ScrubbedNight trace={trace} />
+      {change && <Text variant="caption">{`The ${change} in this night.`}</Text>}
     </Card>
   );
 }

@@ -3,23 +3,29 @@ import { Column } from '@/components/column';
 import { Row } from '@/components/row';
 import { SaveFailure } from '@/components/save-failure';
 import { Text } from '@/components/text';
+import { noNightTitle } from '@/features/score-detail/missing-words';
 import { useCorrectNight } from '@/features/scores/use-corrections';
+import { useIsNightAwaited } from '@/features/today/use-night-awaited';
 import type { SleepView } from '../use-sleep-view';
 
 /** Stands in for the night on a day without one. */
 export function NoNight({ view: { date, score } }: { view: SleepView }) {
   const correct = useCorrectNight();
+  const isAwaited = useIsNightAwaited(date);
   const ignored = score?.correction?.kind === 'ignore';
   return (
     <Column gap="sm" testID="no-night">
       <Text variant="label" color="sleep">
         Time asleep
       </Text>
-      <Text variant="large">{ignored ? 'Night ignored' : 'No night recorded'}</Text>
+      <Text variant="large">{noNightTitle(score, isAwaited)}</Text>
       {!ignored && (
         <>
           <Text color="textSecondary">
-            A missing night adds nothing to your debt. If you did not sleep, say so and it counts.
+            {isAwaited
+              ? 'The night shows once your watch or phone has shared it.'
+              : 'A missing night adds nothing to your debt.'}
+            {' If you did not sleep, say so and it counts.'}
           </Text>
           <Row>
             <Button

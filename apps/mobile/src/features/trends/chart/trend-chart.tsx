@@ -11,9 +11,10 @@ import { useChartEngine } from './engine';
 import { DASH, DOT_RADIUS, LINE_WIDTH, type SeriesProps } from './series-props';
 
 const HEIGHT = 240;
-const padding = { left: 6, right: 52, top: 8, bottom: 26 };
+const LETTER_WIDTH = 6.5;
+const DATE_WIDTH = 44;
 
-function scalesOf({ values, domain }: SeriesProps, width: number) {
+function scalesOf({ values, domain, padding }: SeriesProps, width: number) {
   return {
     x: linearScale([0, values.length - 1], [padding.left, width - padding.right]),
     y: linearScale(domain, [HEIGHT - padding.bottom, padding.top]),
@@ -59,19 +60,20 @@ export function TrendChart({ trend }: { trend: Trend }) {
   const { metric, days, values, average } = trend;
   const measure = measures[metric];
   const ticks = valueTicks(trend);
+  const longestTick = Math.max(...ticks.map((tick) => measure.format(tick).length));
   const series: SeriesProps = {
     values: days.map(({ value }) => value),
     average,
     domain: [ticks[0]!, ticks.at(-1)!],
-    padding,
+    padding: { left: 6, right: 10 + longestTick * LETTER_WIDTH, top: 8, bottom: 26 },
     color: colors[metrics[metric].color],
     averageColor: colors.textSecondary,
   };
   const last = days.length - 1;
   const dateTicks = [
+    { index: last, anchor: 'end' },
     { index: 0, anchor: 'start' },
     { index: last >> 1, anchor: 'middle' },
-    { index: last, anchor: 'end' },
   ] as const;
 
   function draw(width: number) {
@@ -86,11 +88,13 @@ export function TrendChart({ trend }: { trend: Trend }) {
             </ChartLabel>
           </G>
         ))}
-        {dateTicks.map(({ index, anchor }) => (
-          <ChartLabel key={index} x={x(index)} y={HEIGHT - 4} anchor={anchor}>
-            {formatDate(days[index]!.date, 'd MMM')}
-          </ChartLabel>
-        ))}
+        {dateTicks
+          .slice(0, Math.max(1, Math.floor((x(last) - x(0)) / DATE_WIDTH)))
+          .map(({ index, anchor }) => (
+            <ChartLabel key={index} x={x(index)} y={HEIGHT - 4} anchor={anchor}>
+              {formatDate(days[index]!.date, 'd MMM')}
+            </ChartLabel>
+          ))}
         {!engine && <SvgSeries series={series} width={width} />}
       </>
     );

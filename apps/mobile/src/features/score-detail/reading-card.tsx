@@ -1,0 +1,25 @@
+import type { Comparison, DayScore } from '@recovery/core';
+import { dayLabelOf } from './detail-props';
+import { InputCard } from './input-card';
+import { calibratingStatus, inputNotes, isFirstReading, measures } from './input-words';
+
+interface Props {
+  input: keyof typeof measures;
+  reading: Comparison;
+  score: DayScore;
+  now: number;
+}
+
+/** A daily reading against its baseline, the same under Recovery and under Vitals. */
+export function ReadingCard({ input, reading, score, now }: Props) {
+  return (
+    <InputCard
+      measure={measures[input]}
+      reading={reading}
+      dayLabel={dayLabelOf(score, now)}
+      notes={inputNotes(score, input, reading)}
+      status={calibratingStatus(reading)}
+      alone={isFirstReading(reading)}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { useShownDay } from '@/features/scores/use-shown-day';
+
+/** Whether `date` is a day that has begun while the app still opens on the one before. */
+export function useIsNightAwaited(date: string): boolean {
+  const shown = useShownDay();
+  return shown.reason === 'smallHours' && date > shown.date;
+}
