@@ -5,6 +5,7 @@ ignoredBuiltDependencies:
     '@ast-grep/lang-kotlin',
     '@ast-grep/lang-swift',
     '@shopify/react-native-skia',
+    sharp,
     unrs-resolver,
   ]
 nodeLinker: hoisted
