@@ -50,7 +50,6 @@ describe('a plain table', () => {
   it.each([
     ['clean', clean],
     ['with a BOM and CRLF', `\uFEFF${clean.replaceAll('\n', '\r\n')}`],
-    ['in Windows-1252', Buffer.from(clean, 'latin1')],
     ['as Unicode text', Buffer.from(`\uFEFF${clean.replaceAll(',', '\t')}`, 'utf16le')],
     ['with semicolons and decimal commas', clean.replaceAll(',', ';').replaceAll('.', ',')],
     [
@@ -67,13 +66,11 @@ describe('a plain table', () => {
     expect((await scan('0042100005264')).body).toMatchObject(expected);
   });
 
-  it.each([
-    ['utf8', `${'the chicken and the rice with the onion,100\n'.repeat(50)}Café noir`],
-    ['latin1', 'Smørrebrød,200\nBlåbær'],
-  ])('keeps a rare accent in %s', async (encoding, rows) => {
-    await load(file('accents.csv', Buffer.from(`name,kcal\n${rows},57\n`, encoding)));
-    const name = rows.split('\n').at(-1);
-    expect(await search(name)).toMatchObject([{ name }]);
+  it('asks for UTF-8 rather than guess at the accents of an older code page', async () => {
+    const table = Buffer.from('name,kcal\nQuince,57\nSmørrebrød,200\n', 'latin1');
+    expect(await load(file('accents.csv', table))).toMatchObject([
+      { loaded: 1, examples: ['line 3: its text is garbled; save the file as CSV UTF-8'] },
+    ]);
   });
 
   it('replaces its foods when loaded again', async () => {

@@ -2,7 +2,6 @@
 import { Parser } from 'saxen';
 import { ImportError } from '../import-error';
 import { LIMITS, megabytes } from '../limits';
-import { decoderFor } from '../read/byte-source';
 
 /** Values are as written, with their entities not yet decoded. */
 export type Attributes = Partial<Record<string, string>>;
@@ -24,7 +23,7 @@ const PIECE_BYTES = 48 * 1024;
  */
 export class XmlStream {
   private readonly parser = new Parser();
-  private decoder: TextDecoder | undefined;
+  private readonly decoder = new TextDecoder();
   private held = '';
   private depth = 0;
   private sinceLastTag = 0;
@@ -48,7 +47,6 @@ export class XmlStream {
   }
 
   write(bytes: Uint8Array): void {
-    this.decoder ??= decoderFor(bytes);
     for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
       const piece = this.decoder.decode(bytes.subarray(at, at + PIECE_BYTES), { stream: true });
       const text = this.held + piece;

@@ -1,7 +1,8 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { readExportXml } from '../apple/read-export-xml';
 import { readExportZip } from '../apple/read-export-zip';
 import { ImportError } from '../import-error';
-import { bytesOf, type ByteSource, decoderFor, type ReadOptions } from './byte-source';
+import { bytesOf, type ByteSource, type ReadOptions } from './byte-source';
 import type { HealthImport } from './health-import';
 import { readHealthFile } from './read-health-file';
 
@@ -9,7 +10,7 @@ const HEAD_BYTES = 64 * 1024;
 const SLICE_BYTES = 1024 * 1024;
 
 function readerFor(head: Uint8Array) {
-  const text = decoderFor(head).decode(head).trimStart();
+  const text = legacyHookDecode(head).trimStart();
   if (text === '') throw new ImportError('The file is empty.');
   if (/^PK[\x03\x05]/.test(text)) return readExportZip;
   if (text.startsWith('<')) return readPlainXml;

@@ -1,15 +1,11 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { parseHealthFile } from '../health-file/parse-health-file';
 import { ImportError } from '../import-error';
 import { LIMITS, megabytes } from '../limits';
 import { deviceZone } from '../zones';
-import { bytesOf, type ByteSource, decoderFor, type ReadOptions } from './byte-source';
+import { bytesOf, type ByteSource, type ReadOptions } from './byte-source';
 import { Collector } from './collector';
 import { finishImport, type HealthImport } from './health-import';
-
-async function textOf(file: ByteSource): Promise<string> {
-  const bytes = await bytesOf(file, 0, file.size);
-  return decoderFor(bytes).decode(bytes);
-}
 
 export async function readHealthFile(
   file: ByteSource,
@@ -18,7 +14,8 @@ export async function readHealthFile(
   if (file.size > LIMITS.healthFileBytes) {
     throw new ImportError(`The health file is larger than ${megabytes(LIMITS.healthFileBytes)}.`);
   }
-  const { samples, sleep, workouts, zones, ...member } = parseHealthFile(await textOf(file));
+  const text = legacyHookDecode(await bytesOf(file, 0, file.size));
+  const { samples, sleep, workouts, zones, ...member } = parseHealthFile(text);
   options.signal?.throwIfAborted();
   const collector = new Collector();
   for (const records of [samples, sleep, workouts]) {

@@ -29,7 +29,9 @@ export type RowOutcome = FoodRecord | { skipped: string };
 export function readFood(source: FoodSource, cell: (field: FoodField) => string): RowOutcome {
   const name = tidy(cell('name'));
   if (name === null) return { skipped: 'it has no name' };
-  if (name.includes('\uFFFD')) return { skipped: 'its name is garbled; save the file as UTF-8' };
+  if (`${name}${cell('brand')}${cell('servingLabel')}`.includes('\uFFFD')) {
+    return { skipped: 'its text is garbled; save the file as CSV UTF-8' };
+  }
 
   const barcode = cell('barcode').replace(/^['="]+|"$|\.0$/g, '');
   const [gtin = null] = barcodeKeys(barcode);

@@ -1,16 +1,14 @@
 import { pipeline } from 'node:stream';
-import chardet from 'chardet';
 import { parse, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
+import { decodeBuffer, DecodeStream } from 'encoding-sniffer';
 import { searchWords } from '../search/words';
 import type { FoodFile } from './food-files';
 
 const HEAD_BYTES = 64 * 1024;
 const MOST_LINES_ABOVE_HEADER = 30;
 const LONGEST_ROW = 1024 * 1024;
-/** chardet's confidence in any encoding that merely could hold the bytes. */
-const MERELY_POSSIBLE = 10;
+const TEXT = { defaultEncoding: 'utf-8' };
 const DELIMITERS = [',', '\t', ';', '|'];
 
 /** How to know a kind of table by its header, and which column holds each field. */
@@ -39,15 +37,13 @@ export async function openTable<Kind extends Layout>(
   file: FoodFile,
   layouts: Kind[],
 ): Promise<Table<Kind>> {
-  const head = await readHead(file);
-  const encoding = encodingOf(head);
-  const header = findHeader(iconv.decode(head, encoding), layouts);
+  const header = findHeader(decodeBuffer(await readHead(file), TEXT), layouts);
   if (!header) {
     throw new Error(
       'no header row names a "name" and a "kcal" column, and it is not a FoodData Central or Open Food Facts table.',
     );
   }
-  return { layout: header.layout, rows: readRows(file, encoding, header) };
+  return { layout: header.layout, rows: readRows(file, header) };
 }
 
 async function readHead(file: FoodFile): Promise<Buffer> {
@@ -57,18 +53,6 @@ async function readHead(file: FoodFile): Promise<Buffer> {
     if (head.length >= HEAD_BYTES) break;
   }
   return head;
-}
-
-/** chardet goes by language, so it takes English in UTF-8 for Latin-1. Valid UTF-8 is believed. */
-function encodingOf(head: Buffer): string {
-  try {
-    // As a stream, since the head may end in the middle of a character.
-    new TextDecoder('utf8', { fatal: true }).decode(head, { stream: true });
-    return 'utf8';
-  } catch {
-    const likely = chardet.analyse(head).find(({ confidence }) => confidence > MERELY_POSSIBLE);
-    return likely?.name ?? 'windows-1252';
-  }
 }
 
 interface Header<Kind extends Layout> {
@@ -116,7 +100,6 @@ function locateFields(layout: Layout, headings: string[]): Map<string, number> {
 
 async function* readRows(
   file: FoodFile,
-  encoding: string,
   { layout, line, delimiter, width, positions }: Header<Layout>,
 ): AsyncGenerator<Row> {
   const unquoted = layout.unquotedTabs && delimiter === '\t';
@@ -131,9 +114,8 @@ async function* readRows(
     max_record_size: LONGEST_ROW,
     info: true,
   };
-  const decoder = iconv.decodeStream(encoding);
   // A failure anywhere in the pipeline is thrown by the loop.
-  const records = pipeline(file.open(), decoder, parse(options), () => {});
+  const records = pipeline(file.open(), new DecodeStream(TEXT), parse(options), () => {});
   for await (const parsed of records) {
     const { record, info } = parsed as { record: string[]; info: { lines: number } };
     if (record.every((text) => text.trim() === '')) continue;
