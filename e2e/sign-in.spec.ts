@@ -75,7 +75,8 @@ test('an ended session returns to Sign in and loses no data', async ({ app, page
   await expect(page.getByLabel('Email')).toHaveValue('member@example.com');
   await screenshots(page, 'session-ended');
   await submitCredentials(page, 'Sign in');
-  await button(page, 'Settings').click();
+  await expect(heading(page, 'Sign in')).toBeHidden();
+  await page.goto('/settings');
   await expect(maxHeartRateRow(page)).toContainText('201');
 });
 
@@ -102,7 +103,8 @@ test('two accounts on one device keep their own data', async ({ app, page, realS
 
   await enterBirthYear(page);
   await submitCredentials(page, 'Sign in', { email: 'first@example.com' });
-  await button(page, 'Settings').click();
+  await expect(heading(page, 'Sign in')).toBeHidden();
+  await page.goto('/settings');
   await expect(maxHeartRateRow(page)).toContainText('201');
 });
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 /** The tabs and the screens that Today opens. */
-const oneTapAway = /^\.\/(\(tabs\)|score|sleep|reserve|vitals|settings)\b/;
+const oneTapAway = /^\.\/(\(tabs\)|score|sleep|reserve|vitals|settings)[./]/;
 const afterLaunchMs = 1000;
 const betweenRoutesMs = 100;
 
