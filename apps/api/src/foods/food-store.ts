@@ -5,12 +5,15 @@ import type { FoodRecord } from './food-record';
 import { foods, foodWords } from './schema';
 import { queryWords } from './search/rank';
 import { namedWords, slipsAllowed, slipsBetween } from './search/words';
+import { STARTER_FOODS } from './starter/starter-foods';
 
 const CANDIDATES = 150;
 const SHORTEST_PREFIX = 3;
 /** Crowd-sourced names hold typos too, so a known word is still corrected to a far commoner one. */
 const COMMONER_BY = 10;
 const PACKAGED_SPECIFICITY = 4;
+/** These are no typos, which spares most searches a query for each word. */
+const EVERYDAY_WORDS = new Set(STARTER_FOODS.flatMap(namedWords));
 
 const RECORD = {
   source: foods.source,
@@ -43,16 +46,21 @@ export async function foodsLike(db: Database, query: string): Promise<FoodRecord
       return `(${[prefix, ...(await corrections(db, word))].join(' | ')})`;
     }),
   );
-  return db
-    .select(RECORD)
+  const fields = Object.entries(RECORD).map(([name, column]) => sql`${name}::text, ${column}`);
+  const found = db
+    .select({ food: sql`json_build_object(${sql.join(fields, sql`, `)})`.as('food') })
     .from(foods)
     .where(sql`${foods.words} @@ ${clauses.join(' & ')}::tsquery`)
     .orderBy(asc(foods.specificity))
-    .limit(CANDIDATES);
+    .limit(CANDIDATES)
+    .as('found');
+  // The embedded database hands over one JSON value far faster than as many rows.
+  const [all] = await db.select({ list: sql<FoodRecord[] | null>`json_agg(food)` }).from(found);
+  return all?.list ?? [];
 }
 
 async function corrections(db: Database, typed: string): Promise<string[]> {
-  if (slipsAllowed(typed) === 0) return [];
+  if (slipsAllowed(typed) === 0 || EVERYDAY_WORDS.has(typed)) return [];
   const similar = await db
     .select()
     .from(foodWords)
