@@ -50,6 +50,18 @@ export default defineConfig([
     ignores: tests,
     rules: { 'no-restricted-properties': ['error', ...hermesGaps] },
   },
+  {
+    files: [`${app}/**/*.tsx`],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXExpressionContainer > Literal', 'JSXText[value=/\\S/]'].map((text) => ({
+          selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|ChartLabel)$/]) > ${text}`,
+          message: 'A browser draws text outside <Text>, but on a phone it is an error.',
+        })),
+      ],
+    },
+  },
   forbidImports(
     [`${app}/app/**`],
     ['@/db', '@/platform', '../*'],

@@ -28,7 +28,6 @@ export function TrendDetail({ trend }: { trend: Trend }) {
 
   return (
     <>
-      {' '}
       <Hero
         label={`Average ${measure.name}`}
         color={color}

@@ -46,7 +46,6 @@ export function PlanPicker({ plan, score, onChange }: Props) {
   );
   return (
     <Column>
-      {' '}
       <SegmentedControl
         label="Preview"
         options={kindOptions}
