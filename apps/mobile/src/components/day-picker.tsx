@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, touchTarget, useColors } from '@/theme';
-import { formatLongDate, formatMonth, shiftMonth } from './format/dates';
+import { formatLongDate, formatMonth, shiftMonth } from './dates';
 import { IconButton } from './icon-button';
 import { DayNumber, MonthGrid } from './month-grid';
 import { Row } from './row';

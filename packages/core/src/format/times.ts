@@ -1,4 +1,5 @@
 import type { Calendar } from '../time/calendar';
+import type { Span } from '../time/units';
 
 const minutesPerDay = 24 * 60;
 const twoDigits = (value: number) => String(value).padStart(2, '0');
@@ -17,11 +18,13 @@ export function formatClockMinute(minute: number): string {
   return `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}`;
 }
 
-/** What the member's clock read at an instant (epoch ms), given its offset east of UTC. */
-export function formatClock(instant: number, offsetMinutes: number): string {
-  return formatClockMinute(instant / 60_000 + offsetMinutes);
-}
-
-/** The same, on the member's calendar. */
+/** What the member's clock read at an instant. */
 export const clockAt = (calendar: Calendar, instant: number) =>
   formatClockMinute(calendar.clockMinute(instant));
+
+/** "clock went back 1h", or null if the member's clock ran steadily through the span. */
+export function clockChangeIn(calendar: Calendar, { start, end }: Span): string | null {
+  const shift = calendar.offsetAt(end) - calendar.offsetAt(start);
+  if (shift === 0) return null;
+  return `clock went ${shift > 0 ? 'forward' : 'back'} ${formatDuration(shift)}`;
+}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { formatLongDate } from '../dates';
 import { DayPicker, type DayChoice } from '../day-picker';
 import { Dialog } from '../dialog';
-import { formatLongDate } from '../format/dates';
 import { ListCard } from '../list-card';
 import { ListRow } from '../list-row';
 import { TextBox, type TextBoxProps } from './text-box';

@@ -1,4 +1,4 @@
-import { formatNumber } from '@/components/format';
+import { formatNumber } from '@recovery/core/format';
 import type { Marker } from './panel-store';
 
 /** A result keeps every digit that a lab would print. */

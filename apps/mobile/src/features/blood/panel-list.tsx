@@ -1,7 +1,8 @@
+import { plural } from '@recovery/core/format';
 import { router } from 'expo-router';
 import { Button } from '@/components/button';
+import { formatDate } from '@/components/dates';
 import { EmptyState } from '@/components/empty-state';
-import { formatDate, plural } from '@/components/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { QueryState } from '@/components/query-state';

@@ -1,8 +1,9 @@
+import { formatNumber, plural } from '@recovery/core/format';
 import { describeImport } from '@recovery/imports/describe';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/card';
 import { Column } from '@/components/column';
-import { formatDate, formatNumber, plural } from '@/components/format';
+import { formatDate } from '@/components/dates';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';

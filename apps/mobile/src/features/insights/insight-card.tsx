@@ -1,7 +1,7 @@
 import type { FactorComparison, FactorInsight } from '@recovery/core';
+import { formatSigned, plural } from '@recovery/core/format';
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
-import { formatSigned, plural } from '@/components/format';
 import { Row } from '@/components/row';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';

@@ -1,6 +1,6 @@
 import { INSIGHT_GROUP_DAYS, type FactorInsight } from '@recovery/core';
+import { plural } from '@recovery/core/format';
 import { EmptyState } from '@/components/empty-state';
-import { plural } from '@/components/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';

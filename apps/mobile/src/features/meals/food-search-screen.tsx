@@ -1,4 +1,5 @@
 import type { Food } from '@recovery/contract';
+import { formatNumber } from '@recovery/core/format';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -6,7 +7,6 @@ import { useDebounce } from 'use-debounce';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { TextBox } from '@/components/form/text-box';
-import { formatNumber } from '@/components/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { LoadingState } from '@/components/loading-state';

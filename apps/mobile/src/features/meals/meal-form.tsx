@@ -1,10 +1,10 @@
 import { dayOfDate } from '@recovery/core';
+import { formatClockMinute } from '@recovery/core/format';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ClockField, DateField, TextField } from '@/components/form/fields';
 import { numberText } from '@/components/form/inputs';
 import { useSchemaForm } from '@/components/form/use-schema-form';
-import { formatClockMinute } from '@/components/format';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';

@@ -1,5 +1,5 @@
+import { formatClockMinute, formatNumber, noValue, plural } from '@recovery/core/format';
 import { router } from 'expo-router';
-import { formatClockMinute, formatNumber, noValue, plural } from '@/components/format';
 import { Hero } from '@/components/hero';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';

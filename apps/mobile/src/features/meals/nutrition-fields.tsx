@@ -1,9 +1,9 @@
+import { formatNumber } from '@recovery/core/format';
 import { useRef } from 'react';
 import { Chip } from '@/components/chip';
 import { NumberField } from '@/components/form/fields';
 import { numberText } from '@/components/form/inputs';
 import type { SchemaForm } from '@/components/form/use-schema-form';
-import { formatNumber } from '@/components/format';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import type { MealDraft } from './meal-draft';

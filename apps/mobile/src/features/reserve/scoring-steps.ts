@@ -1,5 +1,5 @@
 import { LEAST_USUAL_LOAD, RESERVE_RULES, reserveStatement, USUAL_STRESS } from '@recovery/core';
-import { formatDuration, formatNumber, formatSigned } from '@/components/format';
+import { formatDuration, formatNumber, formatSigned } from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
 import { openingReason } from './statement/reasons';
 import type { ReserveView } from './use-reserve-view';

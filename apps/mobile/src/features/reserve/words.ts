@@ -1,5 +1,5 @@
 import { type DayScore, LEAST_USUAL_LOAD, type ReserveEvent } from '@recovery/core';
-import { formatClockMinute, formatNumber } from '@/components/format';
+import { formatClockMinute, formatNumber } from '@recovery/core/format';
 import type { ColorRole } from '@/theme';
 import type { ReserveView } from './use-reserve-view';
 

@@ -1,4 +1,5 @@
 import type { AgainstUsual } from '@recovery/core';
+import { deviationOf, type Measure } from '@recovery/core/format';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
@@ -7,7 +8,7 @@ import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
 import type { ColorRole } from '@/theme';
 import { DeviationArrow } from './deviation-arrow';
-import { deviationOf, statusWords, type Measure } from './input-words';
+import { statusWords } from './input-words';
 import type { Missing } from './missing-words';
 import { RangeChart } from './range-chart';
 

@@ -6,8 +6,6 @@ import {
 } from '@recovery/core';
 import { type Measure, measures, plural, withUnit } from '@recovery/core/format';
 
-export { deviationOf, type Measure, measures, pointsText, withUnit } from '@recovery/core/format';
-
 export const recoveryInputs: readonly RecoveryInput[] = ['hrv', 'rhr', 'sleep', 'load'];
 
 export const statusWords = { usual: 'Usual', above: 'Above usual', below: 'Below usual' } as const;

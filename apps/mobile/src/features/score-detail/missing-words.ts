@@ -1,5 +1,5 @@
 import type { DayScore, RecoveryInput } from '@recovery/core';
-import { measures } from './input-words';
+import { measures } from '@recovery/core/format';
 
 /** Why something has no value, and what the member can do about it. */
 export interface Missing {

@@ -1,10 +1,10 @@
 import type { AgainstUsual } from '@recovery/core';
+import { type Measure, withUnit } from '@recovery/core/format';
 import { Circle, Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { linearScale } from '@/components/chart/scale';
 import { useColors, wash, type ColorRole } from '@/theme';
-import { withUnit, type Measure } from './input-words';
 
 interface Props {
   measure: Measure;

@@ -1,7 +1,8 @@
 import type { Comparison, DayScore } from '@recovery/core';
+import { measures } from '@recovery/core/format';
 import { dayLabelOf } from './detail-props';
 import { InputCard } from './input-card';
-import { calibratingStatus, inputNotes, isFirstReading, measures } from './input-words';
+import { calibratingStatus, inputNotes, isFirstReading } from './input-words';
 
 interface Props {
   input: keyof typeof measures;

@@ -1,6 +1,7 @@
 import { dateOfDay } from '@recovery/core';
+import { formatClockMinute, formatDuration } from '@recovery/core/format';
 import { Card } from '@/components/card';
-import { formatClockMinute, formatDate, formatDuration } from '@/components/format';
+import { formatDate } from '@/components/dates';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import type { Figure } from '@/features/scores/change-reason';

@@ -1,5 +1,5 @@
 import { BASELINE_DAYS, type DayScore } from '@recovery/core';
-import { formatDuration, plural } from '@/components/format';
+import { formatDuration, plural } from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
 import { percent } from './words';
 

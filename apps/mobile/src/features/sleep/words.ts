@@ -1,5 +1,5 @@
 import type { Calendar, SleepSummary } from '@recovery/core';
-import { clockAt, formatDuration } from '@/components/format';
+import { clockAt, formatDuration } from '@recovery/core/format';
 
 /** "23:04 to 06:52". */
 export const windowOf = (calendar: Calendar, sleep: Pick<SleepSummary, 'bedtime' | 'wake'>) =>

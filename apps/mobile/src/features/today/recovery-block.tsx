@@ -1,15 +1,10 @@
 import type { DayScore } from '@recovery/core';
+import { deviationOf, type Measure, measures, noValue } from '@recovery/core/format';
 import { StyleSheet } from 'react-native';
-import { noValue } from '@/components/format';
 import { StatRow } from '@/components/stat-row';
 import { Touchable } from '@/components/touchable';
 import { DeviationArrow } from '@/features/score-detail/deviation-arrow';
-import {
-  deviationOf,
-  isFirstReading,
-  type Measure,
-  measures,
-} from '@/features/score-detail/input-words';
+import { isFirstReading } from '@/features/score-detail/input-words';
 import { showsWatch } from '@/features/score-detail/missing-words';
 import { RecoverySummary } from '@/features/score-detail/recovery/recovery-summary';
 import { radius, space } from '@/theme';

@@ -1,8 +1,8 @@
 import { sum, type DayScore } from '@recovery/core';
+import { formatSigned, noValue } from '@recovery/core/format';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '@/components/figure';
-import { formatSigned, noValue } from '@/components/format';
 import { Text } from '@/components/text';
 import { useColors, wash } from '@/theme';
 import { ScoreCard } from './score-card';

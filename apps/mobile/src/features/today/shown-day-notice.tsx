@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { formatLongDate } from '@/components/format';
+import { formatLongDate } from '@/components/dates';
 import { Notice } from '@/components/notice';
 import { useHealthStatus } from '@/features/health/use-health';
 import { useShownDay } from '@/features/scores/use-shown-day';

@@ -1,6 +1,6 @@
 import type { DayScore, Night } from '@recovery/core';
+import { formatDuration, noValue } from '@recovery/core/format';
 import { StackedBar } from '@/components/chart/stacked-bar';
-import { formatDuration, noValue } from '@/components/format';
 import { Text } from '@/components/text';
 import { isFirstReading } from '@/features/score-detail/input-words';
 import { noNightTitle } from '@/features/score-detail/missing-words';

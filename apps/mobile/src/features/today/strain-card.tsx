@@ -1,8 +1,8 @@
 import type { DayScore } from '@recovery/core';
+import { capitalise, formatDuration } from '@recovery/core/format';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/column';
-import { capitalise, formatDuration } from '@/components/format';
 import { Text } from '@/components/text';
 import { isUnderWay } from '@/features/score-detail/detail-props';
 import { StrainGauge } from '@/features/score-detail/strain/strain-gauge';

@@ -1,7 +1,7 @@
 import { shiftDate } from '@recovery/core';
 import { router } from 'expo-router';
+import { formatDate } from '@/components/dates';
 import { DayStepper } from '@/components/day-stepper';
-import { formatDate } from '@/components/format';
 import { IconButton } from '@/components/icon-button';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';

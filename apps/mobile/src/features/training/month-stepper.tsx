@@ -1,4 +1,4 @@
-import { formatMonth } from '@/components/format';
+import { formatMonth } from '@/components/dates';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';

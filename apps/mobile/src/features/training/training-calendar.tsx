@@ -1,7 +1,8 @@
 import { type DayScore, WORKOUT_CATEGORIES } from '@recovery/core';
+import { capitalise, formatList } from '@recovery/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
-import { capitalise, formatList, formatLongDate } from '@/components/format';
+import { formatLongDate } from '@/components/dates';
 import { Legend } from '@/components/legend';
 import { DayNumber, MonthGrid } from '@/components/month-grid';
 import { Touchable } from '@/components/touchable';

@@ -1,7 +1,8 @@
 import type { DayScore } from '@recovery/core';
+import { formatDuration } from '@recovery/core/format';
 import { useMemo, useState } from 'react';
 import { Card } from '@/components/card';
-import { formatDuration, formatLongDate, shiftMonth } from '@/components/format';
+import { formatLongDate, shiftMonth } from '@/components/dates';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';

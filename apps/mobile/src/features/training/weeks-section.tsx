@@ -1,9 +1,10 @@
 import type { DayScore } from '@recovery/core';
+import { formatList, formatNumber, plural } from '@recovery/core/format';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { StackedBar } from '@/components/chart/stacked-bar';
 import { Column } from '@/components/column';
-import { formatDate, formatList, formatNumber, plural } from '@/components/format';
+import { formatDate } from '@/components/dates';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';

@@ -1,12 +1,12 @@
 import type { Calendar, DayScore, ScoredWorkout } from '@recovery/core';
-import { router } from 'expo-router';
 import {
   capitalise,
   clockAt,
   formatDuration,
   formatNumber,
   formatSigned,
-} from '@/components/format';
+} from '@recovery/core/format';
+import { router } from 'expo-router';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 

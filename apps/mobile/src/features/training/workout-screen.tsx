@@ -1,14 +1,14 @@
 import type { DayScore, ScoredWorkout } from '@recovery/core';
-import { EmptyState } from '@/components/empty-state';
 import {
   capitalise,
   clockAt,
   formatDuration,
-  formatLongDate,
   formatNumber,
   formatSigned,
   noValue,
-} from '@/components/format';
+} from '@recovery/core/format';
+import { formatLongDate } from '@/components/dates';
+import { EmptyState } from '@/components/empty-state';
 import { Hero } from '@/components/hero';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';

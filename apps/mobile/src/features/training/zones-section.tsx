@@ -1,7 +1,7 @@
 import { type ScoredWorkout, sum, zoneFloor } from '@recovery/core';
+import { formatDuration, formatList, formatNumber } from '@recovery/core/format';
 import { Card } from '@/components/card';
 import { StackedBar } from '@/components/chart/stacked-bar';
-import { formatDuration, formatList, formatNumber } from '@/components/format';
 import { Legend } from '@/components/legend';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';

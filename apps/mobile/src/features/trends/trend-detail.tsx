@@ -1,12 +1,12 @@
+import { type Measure, measures, plural, withUnit } from '@recovery/core/format';
 import { useState } from 'react';
 import { Card } from '@/components/card';
-import { formatDate, plural } from '@/components/format';
+import { formatDate } from '@/components/dates';
 import { Hero } from '@/components/hero';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
-import { type Measure, measures, withUnit } from '@/features/score-detail/input-words';
 import { useToday } from '@/features/scores/use-member';
 import { TrendChart } from './chart/trend-chart';
 import { type Metric, metrics, type Trend } from './trend';

@@ -1,5 +1,5 @@
 import { type DayScore, mean, shiftDate } from '@recovery/core';
-import { measures } from '@/features/score-detail/input-words';
+import { measures } from '@recovery/core/format';
 import type { ColorRole } from '@/theme';
 
 export interface Metric {

@@ -1,14 +1,14 @@
 import { shiftDate } from '@recovery/core';
+import { measures } from '@recovery/core/format';
 import { useState } from 'react';
 import { Chip } from '@/components/chip';
+import { formatDate } from '@/components/dates';
 import { EmptyState } from '@/components/empty-state';
-import { formatDate } from '@/components/format';
 import { QueryState } from '@/components/query-state';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useHealthActions, useHealthStatus } from '@/features/health/use-health';
-import { measures } from '@/features/score-detail/input-words';
 import { useScores } from '@/features/scores/use-scores';
 import { useShownDay } from '@/features/scores/use-shown-day';
 import { NoData } from '@/features/today/no-data';

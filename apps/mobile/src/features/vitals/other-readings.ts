@@ -1,5 +1,5 @@
 import { CYCLE_FLOWS, type DayScore, MG_DL_PER_MMOL_L, type OptionalVital } from '@recovery/core';
-import { capitalise, formatNumber } from '@/components/format';
+import { capitalise, formatNumber } from '@recovery/core/format';
 import type { Profile } from '@/db/schema';
 
 /** Readings older than this are not shown. */

@@ -1,6 +1,6 @@
 import { BASELINE_DAYS, type DayScore } from '@recovery/core';
+import { measures } from '@recovery/core/format';
 import { MissingInputCard } from '@/features/score-detail/input-card';
-import { measures } from '@/features/score-detail/input-words';
 import { neverShared } from '@/features/score-detail/missing-words';
 import { ReadingCard } from '@/features/score-detail/reading-card';
 import { useNow } from '@/platform/clock';

@@ -1,6 +1,5 @@
 import { CALIBRATION_DAYS, type DayScore } from '@recovery/core';
-import { capitalise, formatList } from '@/components/format';
-import { measures } from '@/features/score-detail/input-words';
+import { capitalise, formatList, measures } from '@recovery/core/format';
 import { type Vital, vitals } from './vitals';
 
 /** Names what stands out: "Resting heart rate above usual". */

@@ -1,5 +1,5 @@
+import { capitalise } from '@recovery/core/format';
 import { healthKitActivity } from '@recovery/imports/activities';
-import { capitalise } from '@/components/format';
 import { type Glance, openAppFrom } from '@/platform/widget/glance';
 import type { StateMessage } from './messages';
 

@@ -1,5 +1,6 @@
 import { type Calendar, dateOfDay, type DayScore, HOUR, recoveryBand } from '@recovery/core';
-import { formatDuration, formatRelativeDate, noValue } from '@/components/format';
+import { formatDuration, noValue } from '@recovery/core/format';
+import { formatRelativeDate } from '@/components/dates';
 import { bands } from '@/features/score-detail/recovery/recovery-words';
 import { type Glance, type GlanceFigure, openAppFrom } from '@/platform/widget/glance';
 import { type ColorRole, palettes } from '@/theme/colors';

@@ -1,9 +1,9 @@
 import { type CurvePoint, MINUTE, MINUTES_PER_DAY } from '@recovery/core';
+import { formatDuration } from '@recovery/core/format';
 import { memo, useState } from 'react';
 import { Line } from 'react-native-svg';
 import { Card } from '@/components/card';
 import { ScrubbedChart } from '@/components/chart/scrubbed-chart';
-import { formatDuration } from '@/components/format';
 import { Legend } from '@/components/legend';
 import { Text } from '@/components/text';
 import { useColors } from '@/theme';

@@ -1,5 +1,5 @@
 import { type DayScore, HOUR, isStressful, shiftDate, type Span } from '@recovery/core';
-import { capitalise } from '@/components/format';
+import { capitalise } from '@recovery/core/format';
 import type { ReserveView } from '../use-reserve-view';
 
 /** A stretch of the day that is shaded on the curve. */

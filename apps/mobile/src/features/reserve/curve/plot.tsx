@@ -1,9 +1,9 @@
 import { type Calendar, type CurvePoint, MINUTE, type Span } from '@recovery/core';
+import { formatClockMinute } from '@recovery/core/format';
 import { Circle, Line, Path } from 'react-native-svg';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { clockTicks } from '@/components/chart/clock-ticks';
 import { linearScale, linePath } from '@/components/chart/scale';
-import { formatClockMinute } from '@/components/format';
 import { type ColorRole, useColors } from '@/theme';
 
 /** Room for the level labels at the right. */

@@ -1,5 +1,5 @@
 import { type CurvePoint, HOUR, levelAt, reserveExtremes } from '@recovery/core';
-import { capitalise, formatList } from '@/components/format';
+import { capitalise, formatList } from '@recovery/core/format';
 import type { ReserveView } from '../use-reserve-view';
 import { dayClock } from '../words';
 import type { Period } from './periods';

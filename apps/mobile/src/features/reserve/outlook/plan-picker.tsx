@@ -1,6 +1,6 @@
 import { type DayPlan, type DayScore, zoneFloor } from '@recovery/core';
+import { formatDuration } from '@recovery/core/format';
 import { Column } from '@/components/column';
-import { formatDuration } from '@/components/format';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { SegmentedControl } from '@/components/segmented-control';

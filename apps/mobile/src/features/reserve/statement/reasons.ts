@@ -5,13 +5,8 @@ import {
   type StatementRow,
   isStressful,
 } from '@recovery/core';
-import {
-  capitalise,
-  clockChangeIn,
-  formatDate,
-  formatDuration,
-  formatNumber,
-} from '@/components/format';
+import { capitalise, clockChangeIn, formatDuration, formatNumber } from '@recovery/core/format';
+import { formatDate } from '@/components/dates';
 import { firstFreeInstant } from '../curve/periods';
 import type { ReserveView } from '../use-reserve-view';
 import { dayClock, yardstick } from '../words';

@@ -1,6 +1,6 @@
+import { formatSigned } from '@recovery/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/badge';
-import { formatSigned } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { chevron } from '@/components/list-row';
 import { Row } from '@/components/row';

@@ -1,8 +1,8 @@
 import type { ReserveDay, ReserveEvent } from '@recovery/core';
+import { formatSigned } from '@recovery/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
-import { formatSigned } from '@/components/format';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { kinds } from '../words';

@@ -1,8 +1,9 @@
+import { noValue } from '@recovery/core/format';
 import { G, Line, Rect } from 'react-native-svg';
 import { Card } from '@/components/card';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
-import { formatDate, noValue } from '@/components/format';
+import { formatDate } from '@/components/dates';
 import { Legend } from '@/components/legend';
 import { useCramped } from '@/components/use-cramped';
 import { useColors } from '@/theme';

@@ -1,4 +1,4 @@
-import { formatDate } from '@/components/format';
+import { formatDate } from '@/components/dates';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';

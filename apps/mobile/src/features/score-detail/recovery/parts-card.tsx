@@ -1,14 +1,13 @@
 import { USUAL_RECOVERY, type DayScore, type RecoveryPart } from '@recovery/core';
+import { formatSigned, measures } from '@recovery/core/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/card';
-import { formatSigned } from '@/components/format';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useCramped } from '@/components/use-cramped';
 import { useColors } from '@/theme';
-import { measures } from '../input-words';
 
 /** A bar of this many points fills its side, unless a part is larger. */
 const leastScale = 15;

@@ -1,9 +1,10 @@
+import { measures } from '@recovery/core/format';
 import { HowItsScored } from '@/components/how-its-scored';
 import { Section } from '@/components/section';
 import { TwoColumns } from '@/components/two-columns';
 import { type DetailProps } from '../detail-props';
 import { MissingInputCard } from '../input-card';
-import { measures, recoveryInputs } from '../input-words';
+import { recoveryInputs } from '../input-words';
 import { missingInput } from '../missing-words';
 import { ReadingCard } from '../reading-card';
 import { ScoreChanges } from '../score-changes';

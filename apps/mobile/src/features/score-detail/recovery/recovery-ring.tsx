@@ -1,8 +1,8 @@
 import { recoveryBand, type DayScore } from '@recovery/core';
+import { noValue } from '@recovery/core/format';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
-import { noValue } from '@/components/format';
 import { Text } from '@/components/text';
 import { useColors, useLayout, wash } from '@/theme';
 import { bands } from './recovery-words';

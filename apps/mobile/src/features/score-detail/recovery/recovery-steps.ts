@@ -8,9 +8,9 @@ import {
   type DayScore,
   type RecoveryInput,
 } from '@recovery/core';
-import { formatNumber, plural } from '@/components/format';
+import { formatNumber, measures, plural, pointsText, withUnit } from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
-import { measures, pointsText, recoveryInputs, withUnit } from '../input-words';
+import { recoveryInputs } from '../input-words';
 import { bands } from './recovery-words';
 
 function inputStep(score: DayScore, input: RecoveryInput): ScoringStep {

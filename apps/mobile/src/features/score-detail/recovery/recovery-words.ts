@@ -1,8 +1,8 @@
 import { CALIBRATION_DAYS, recoveryBand, type DayScore, type RecoveryBand } from '@recovery/core';
-import { formatList } from '@/components/format';
 
+import { formatList, measures } from '@recovery/core/format';
 import { isUnderWay } from '../detail-props';
-import { measures, recoveryInputs } from '../input-words';
+import { recoveryInputs } from '../input-words';
 
 export const bands = {
   high: {

@@ -1,9 +1,9 @@
 import type { DayScore } from '@recovery/core';
+import { formatNumber, plural } from '@recovery/core/format';
 import { Line, Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { linearScale } from '@/components/chart/scale';
-import { formatNumber, plural } from '@/components/format';
 import { Legend } from '@/components/legend';
 import { useColors, wash } from '@/theme';
 

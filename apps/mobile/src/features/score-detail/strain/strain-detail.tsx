@@ -5,16 +5,15 @@ import {
   loadHistory,
   strainInputs,
 } from '@recovery/core';
+import { formatNumber, measures, plural } from '@recovery/core/format';
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
-import { formatNumber, plural } from '@/components/format';
 import { HowItsScored } from '@/components/how-its-scored';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { TwoColumns } from '@/components/two-columns';
 import { dayLabelOf, isUnderWay, type DetailProps } from '../detail-props';
 import { InputCard, MissingInputCard } from '../input-card';
-import { measures } from '../input-words';
 import { neverShared } from '../missing-words';
 import { LoadDistribution } from './load-distribution';
 import { StrainGauge } from './strain-gauge';

@@ -6,7 +6,7 @@ import {
   zoneFloor,
   type DayScore,
 } from '@recovery/core';
-import { formatNumber, plural } from '@/components/format';
+import { formatNumber, plural } from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
 
 /** Where the day's load stands, which is what its strain says. */

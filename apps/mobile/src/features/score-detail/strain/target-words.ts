@@ -5,7 +5,8 @@ import {
   type TargetOption,
   type TargetPlan,
 } from '@recovery/core';
-import { formatDate, formatDuration } from '@/components/format';
+import { formatDuration } from '@recovery/core/format';
+import { formatDate } from '@/components/dates';
 import { isUnderWay, type DetailProps } from '../detail-props';
 
 export const targetLabel = ({ recovery, strainTargetLow, strainTargetHigh }: DayScore) =>

@@ -1,10 +1,10 @@
 import { HOUR, USUAL_STRESS, type Calendar, type DayScore } from '@recovery/core';
+import { formatClockMinute } from '@recovery/core/format';
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { linearScale, linePath } from '@/components/chart/scale';
-import { formatClockMinute } from '@/components/format';
 import { useColors, wash } from '@/theme';
 import { hourClock } from './stress-words';
 

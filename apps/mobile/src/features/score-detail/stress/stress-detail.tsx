@@ -1,8 +1,8 @@
 import { stressInputs, USUAL_STRESS } from '@recovery/core';
+import { measures, noValue, plural } from '@recovery/core/format';
 import { useState } from 'react';
 import { Card } from '@/components/card';
 import { Scrubber } from '@/components/chart/scrubber';
-import { noValue, plural } from '@/components/format';
 import { Hero } from '@/components/hero';
 import { HowItsScored } from '@/components/how-its-scored';
 import { Section } from '@/components/section';
@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { TwoColumns } from '@/components/two-columns';
 import { dayLabelOf, isUnderWay, type DetailProps } from '../detail-props';
 import { InputCard, MissingInputCard } from '../input-card';
-import { floorNote, measures } from '../input-words';
+import { floorNote } from '../input-words';
 import { missingCalmHrv, missingStress } from '../missing-words';
 import { lastHourOf, plotInset, StressChart } from './stress-chart';
 import { againstUsualStress, describeHour, peakHour, stressSteps } from './stress-words';

@@ -6,9 +6,8 @@ import {
   type DayScore,
   type ScoredHour,
 } from '@recovery/core';
-import { formatClockMinute, formatNumber, plural } from '@/components/format';
+import { formatClockMinute, formatNumber, measures, plural, withUnit } from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
-import { measures, withUnit } from '../input-words';
 
 export const hourClock = (calendar: Calendar, { start }: ScoredHour) =>
   formatClockMinute(calendar.clockMinute(start));

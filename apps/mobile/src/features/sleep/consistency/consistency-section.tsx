@@ -1,8 +1,9 @@
 import { usualNight, weekRhythm } from '@recovery/core';
+import { formatClockMinute } from '@recovery/core/format';
 import { View } from 'react-native';
 import { Card } from '@/components/card';
+import { formatDate } from '@/components/dates';
 import { Figure } from '@/components/figure';
-import { formatClockMinute, formatDate } from '@/components/format';
 import { Notice } from '@/components/notice';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';

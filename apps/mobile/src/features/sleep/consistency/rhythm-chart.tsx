@@ -1,10 +1,11 @@
 import type { ClockWindow, Rhythm } from '@recovery/core';
+import { formatClockMinute } from '@recovery/core/format';
 import { G, Line, Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { clockTicks } from '@/components/chart/clock-ticks';
 import { linearScale } from '@/components/chart/scale';
-import { formatClockMinute, formatDate, formatLongDate } from '@/components/format';
+import { formatDate, formatLongDate } from '@/components/dates';
 import { useCramped } from '@/components/use-cramped';
 import { useColors, wash } from '@/theme';
 import { FigureLine } from '../figure-line';

@@ -1,4 +1,5 @@
 import type { NightCorrection, SleepSummary } from '@recovery/core';
+import { clockAt } from '@recovery/core/format';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -8,7 +9,6 @@ import { Dialog } from '@/components/dialog';
 import { ClockField } from '@/components/form/fields';
 import { DiscardDialog } from '@/components/form/leave-guard';
 import { useSchemaForm } from '@/components/form/use-schema-form';
-import { clockAt } from '@/components/format';
 import { Row } from '@/components/row';
 import { SaveFailure } from '@/components/save-failure';
 import { Text } from '@/components/text';

@@ -1,5 +1,5 @@
 import type { NightCorrection } from '@recovery/core';
-import { formatDuration, formatList } from '@/components/format';
+import { formatDuration, formatList } from '@recovery/core/format';
 import { Notice } from '@/components/notice';
 import { SaveFailure } from '@/components/save-failure';
 import { useCorrectNight } from '@/features/scores/use-corrections';

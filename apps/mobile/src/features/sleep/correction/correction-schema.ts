@@ -6,9 +6,9 @@ import {
   placeNight,
   SHORTEST_CORRECTED_NIGHT,
 } from '@recovery/core';
+import { clockAt, formatDuration } from '@recovery/core/format';
 import * as z from 'zod/mini';
 import { clockInput } from '@/components/form/inputs';
-import { clockAt, formatDuration } from '@/components/format';
 import type { ScoredView } from '../use-sleep-view';
 
 type Problem = NonNullable<PlacedNight['problem']>;

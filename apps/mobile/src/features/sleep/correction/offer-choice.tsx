@@ -1,7 +1,7 @@
 import type { Calendar, SleepSummary } from '@recovery/core';
+import { formatDuration } from '@recovery/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/column';
-import { formatDuration } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';

@@ -1,8 +1,8 @@
 import { nextBedtime, slippingUsual, type UsualNight } from '@recovery/core';
+import { clockAt, formatDuration } from '@recovery/core/format';
 import { Card } from '@/components/card';
 import { Column } from '@/components/column';
 import { Figure } from '@/components/figure';
-import { clockAt, formatDuration } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';

@@ -1,5 +1,5 @@
+import { formatDuration } from '@recovery/core/format';
 import { StyleSheet } from 'react-native';
-import { formatDuration } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';

@@ -1,5 +1,6 @@
 import { type DebtNight, leftAfterNaps } from '@recovery/core';
-import { formatDate, formatDuration, noValue } from '@/components/format';
+import { formatDuration, noValue } from '@recovery/core/format';
+import { formatDate } from '@/components/dates';
 import type { TableRow } from '../bar-table';
 
 function noteOn(night: DebtNight, week: readonly DebtNight[]): string {

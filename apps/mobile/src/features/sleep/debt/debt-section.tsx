@@ -1,9 +1,9 @@
 import { debtAfterNaps, type DebtNight, slippingUsual } from '@recovery/core';
+import { formatDuration, plural } from '@recovery/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
-import { formatDuration, plural } from '@/components/format';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';

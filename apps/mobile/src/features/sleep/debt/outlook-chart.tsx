@@ -1,8 +1,9 @@
 import type { DebtOutlook } from '@recovery/core';
+import { formatDuration } from '@recovery/core/format';
 import { Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
-import { formatDate, formatDuration, formatLongDate } from '@/components/format';
+import { formatDate, formatLongDate } from '@/components/dates';
 import { useCramped } from '@/components/use-cramped';
 import { useColors } from '@/theme';
 import { FigureLine } from '../figure-line';

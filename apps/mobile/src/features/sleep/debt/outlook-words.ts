@@ -1,5 +1,6 @@
 import type { DebtOutlook } from '@recovery/core';
-import { formatDate, formatDuration } from '@/components/format';
+import { formatDuration } from '@recovery/core/format';
+import { formatDate } from '@/components/dates';
 
 const dayName = (date: string) => formatDate(date, 'EEEE d MMM');
 

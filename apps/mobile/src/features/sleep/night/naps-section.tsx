@@ -1,4 +1,4 @@
-import { formatDuration } from '@/components/format';
+import { formatDuration } from '@recovery/core/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';

@@ -1,4 +1,5 @@
 import { type Calendar, type DayPack, MINUTE, type Night } from '@recovery/core';
+import { clockAt, clockChangeIn } from '@recovery/core/format';
 import { useState } from 'react';
 import { Circle, Line } from 'react-native-svg';
 import { Card } from '@/components/card';
@@ -6,7 +7,6 @@ import { ChartLabel } from '@/components/chart/chart-label';
 import { clockTicks } from '@/components/chart/clock-ticks';
 import { linearScale } from '@/components/chart/scale';
 import { ScrubbedChart } from '@/components/chart/scrubbed-chart';
-import { clockAt, clockChangeIn } from '@/components/format';
 import { Text } from '@/components/text';
 import { useColors } from '@/theme';
 import { Hypnogram, hypnogramHeight } from './hypnogram';

@@ -1,5 +1,5 @@
 import { type Calendar, MINUTE, type Night } from '@recovery/core';
-import { clockAt, formatDuration } from '@/components/format';
+import { clockAt, formatDuration } from '@recovery/core/format';
 import { windowOf } from '../words';
 import type { NightPulse } from './night-pulse';
 import { stageLooks } from './stages';

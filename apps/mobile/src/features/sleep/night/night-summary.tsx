@@ -1,8 +1,8 @@
 import { CALIBRATION_DAYS, type DayScore, type Night, usualNight } from '@recovery/core';
+import { clockAt, formatClockMinute, formatDuration, noValue } from '@recovery/core/format';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
-import { clockAt, formatClockMinute, formatDuration, noValue } from '@/components/format';
 import { Hero } from '@/components/hero';
 import { Row } from '@/components/row';
 import { StatRow } from '@/components/stat-row';

@@ -1,5 +1,5 @@
 import type { DayScore, Night } from '@recovery/core';
-import { capitalise, formatDuration, formatList } from '@/components/format';
+import { capitalise, formatDuration, formatList } from '@recovery/core/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';

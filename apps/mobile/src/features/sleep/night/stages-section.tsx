@@ -1,8 +1,8 @@
 import { FEWEST_USUAL_NIGHTS, type Night, type UsualStages, usualStages } from '@recovery/core';
 
+import { formatDuration, noValue } from '@recovery/core/format';
 import { Card } from '@/components/card';
 import { StackedBar } from '@/components/chart/stacked-bar';
-import { formatDuration, noValue } from '@/components/format';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';

@@ -1,9 +1,9 @@
+import { measures, plural, withUnit } from '@recovery/core/format';
 import { Circle, G, Line, Path } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { linearScale, linePath } from '@/components/chart/scale';
-import { formatDate, plural } from '@/components/format';
-import { measures, withUnit } from '@/features/score-detail/input-words';
+import { formatDate } from '@/components/dates';
 import { useColors } from '@/theme';
 import { metrics, type Trend } from '../trend';
 import { valueTicks } from './axis';

@@ -1,15 +1,14 @@
 import { expect, it } from 'vitest';
 import {
-  formatClock,
+  clockAt,
   formatClockMinute,
   formatDuration,
   formatList,
   formatNumber,
-  formatRelativeDate,
   formatSigned,
   plural,
-  shiftMonth,
 } from '.';
+import { Calendar } from '../time/calendar';
 
 it('rounds a duration before splitting it', () => {
   expect([0, 45, 59.6, 441, 480, -75].map(formatDuration)).toEqual([
@@ -24,7 +23,8 @@ it('rounds a duration before splitting it', () => {
 
 it("reads the member's clock, whatever the device's zone", () => {
   const instant = Date.parse('2026-03-29T22:45:59Z');
-  expect([0, 120, 345, -600].map((offset) => formatClock(instant, offset))).toEqual([
+  const calendars = [0, 120, 345, -600].map((offset) => new Calendar([{ from: 0, offset }]));
+  expect(calendars.map((calendar) => clockAt(calendar, instant))).toEqual([
     '22:45',
     '00:45',
     '04:30',
@@ -46,13 +46,4 @@ it('groups thousands, and never signs a zero', () => {
 it('words counts and lists', () => {
   expect([0, 1, 2].map((n) => plural(n, 'night'))).toEqual(['0 nights', '1 night', '2 nights']);
   expect([['a'], ['a', 'b', 'c']].map((items) => formatList(items))).toEqual(['a', 'a, b and c']);
-});
-
-it('names and shifts dates across months and years', () => {
-  const named = ['2026-01-01', '2025-12-31', '2025-12-30', '2026-01-05'].map((date) =>
-    formatRelativeDate(date, '2026-01-01'),
-  );
-  expect(named).toEqual(['Today', 'Yesterday', 'Tue 30 Dec 2025', 'Mon 5 Jan']);
-
-  expect(shiftMonth('2026-01', -13)).toBe('2024-12');
 });

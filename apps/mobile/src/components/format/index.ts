@@ -1,3 +1,0 @@
-export * from './dates';
-export * from '@recovery/core/format';
-export * from './clock-change';
