@@ -12,6 +12,8 @@ export const formatDate = (date: string, pattern = 'EEE d MMM') => format(parseI
 export const formatLongDate = (date: string, { year = false } = {}) =>
   formatDate(date, year ? 'EEEE d MMMM yyyy' : 'EEEE d MMMM');
 
+export const monthOf = (date: string) => date.slice(0, 7);
+
 /** "March 2026". */
 export const formatMonth = (month: string) => formatDate(month, 'MMMM yyyy');
 

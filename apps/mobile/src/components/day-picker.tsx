@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, touchTarget, useColors } from '@/theme';
-import { formatLongDate, formatMonth, shiftMonth } from './dates';
+import { formatLongDate, formatMonth, monthOf, shiftMonth } from './dates';
 import { IconButton } from './icon-button';
 import { DayNumber, MonthGrid } from './month-grid';
 import { Row } from './row';
@@ -16,8 +16,6 @@ export interface DayChoice {
   last: string;
   onChange: (date: string) => void;
 }
-
-const monthOf = (date: string) => date.slice(0, 7);
 
 /** A calendar that moves by month or year. */
 export function DayPicker({ date, first, last, onChange }: DayChoice) {

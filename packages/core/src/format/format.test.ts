@@ -1,11 +1,14 @@
 import { expect, it } from 'vitest';
 import {
+  aboveOrBelow,
   clockAt,
   formatClockMinute,
   formatDuration,
   formatList,
   formatNumber,
+  formatPercent,
   formatSigned,
+  formatSum,
   plural,
 } from '.';
 import { Calendar } from '../time/calendar';
@@ -41,6 +44,12 @@ it('groups thousands, and never signs a zero', () => {
   ]);
   expect([4, -3.26, 0.04, -0.04].map((n) => formatSigned(n, 1))).toEqual(['+4', '−3.3', '0', '0']);
   expect(formatNumber(1000.1234, 4)).toBe('1,000.1234');
+});
+
+it('words shares, sums and differences', () => {
+  expect([formatPercent(0.934), formatPercent(0.007, 1)]).toEqual(['93%', '0.7%']);
+  expect(formatSum(50, [12, 0, -3], 59)).toBe('50 + 12 + 0 − 3 = 59');
+  expect([aboveOrBelow(3), aboveOrBelow(-75, formatDuration)]).toEqual(['3 above', '1h 15m below']);
 });
 
 it('words counts and lists', () => {

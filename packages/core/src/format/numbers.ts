@@ -16,6 +16,20 @@ export function formatSigned(value: number, decimals = 0): string {
   return value > 0 && text !== '0' ? `+${text}` : text;
 }
 
+/** "93%", from a share of 1. */
+export const formatPercent = (share: number, decimals = 0) =>
+  `${formatNumber(share * 100, decimals)}%`;
+
+/** "50 + 12 − 3 = 59". */
+export function formatSum(start: number, terms: readonly number[], total: number): string {
+  const signed = terms.map((term) => `${term < 0 ? minus : '+'} ${Math.abs(term)}`);
+  return `${start} ${signed.join(' ')} = ${total}`;
+}
+
+/** "3 above" or "14m below", for a difference other than 0. */
+export const aboveOrBelow = (difference: number, format: (size: number) => string = formatNumber) =>
+  `${format(Math.abs(difference))} ${difference > 0 ? 'above' : 'below'}`;
+
 /** "1 night", "3 nights". */
 export function plural(count: number, one: string, many = `${one}s`): string {
   return `${formatNumber(count)} ${count === 1 ? one : many}`;

@@ -1,5 +1,5 @@
 import type { DailyAggregates, UsedMetric } from '@recovery/contract';
-import { deviationOf, withUnit } from '@recovery/core/format';
+import { aboveOrBelow, deviationOf, withUnit } from '@recovery/core/format';
 import { type Draft, paragraph, plainly } from '../answerer';
 import type { Days } from './days';
 import { type MetricName, metrics, readingOf } from './metrics';
@@ -25,8 +25,8 @@ export function againstUsual(day: DailyAggregates, name: MetricName): string {
   const { difference, size } = deviationOf(metric, { today: value, usual });
   const yours = status ? 'your usual' : 'your usual so far';
   if (size === 0) return `, the same as ${yours}`;
-  const side = difference > 0 ? 'above' : 'below';
-  return `, ${withUnit(metric, size)} ${side} ${yours} of ${withUnit(metric, usual)}`;
+  const gap = aboveOrBelow(difference, (amount) => withUnit(metric, amount));
+  return `, ${gap} ${yours} of ${withUnit(metric, usual)}`;
 }
 
 export function rangeNote(day: DailyAggregates, name: MetricName) {

@@ -1,4 +1,4 @@
-import { formatClockMinute, formatNumber, noValue, plural } from '@recovery/core/format';
+import { clockAt, formatNumber, noValue, plural } from '@recovery/core/format';
 import { router } from 'expo-router';
 import { Hero } from '@/components/hero';
 import { ListCard } from '@/components/list-card';
@@ -71,7 +71,7 @@ function Totals({ meals }: { meals: Meal[] }) {
 function MealList({ meals }: { meals: Meal[] }) {
   const calendar = useOwnCalendar();
   const details = ({ time, grams, lookup }: Meal) => [
-    formatClockMinute(calendar.clockMinute(time)),
+    clockAt(calendar, time),
     grams && `${formatNumber(grams, 1)} g`,
     lookup && LOOKUP_NOTES[lookup],
   ];

@@ -1,4 +1,5 @@
 import { levelAt, reserveExtremes } from '@recovery/core';
+import { aboveOrBelow } from '@recovery/core/format';
 import { Hero } from '@/components/hero';
 import { StatRow } from '@/components/stat-row';
 import type { ReserveView } from './use-reserve-view';
@@ -10,7 +11,7 @@ function againstUsual({ score, usual, until, isOver }: ReserveView): string {
   const difference = score.reserve - level;
   const when = isOver ? 'at the end of a day' : 'at this time of day';
   if (difference === 0) return `The same as your usual ${when}`;
-  return `${Math.abs(difference)} ${difference > 0 ? 'above' : 'below'} your usual ${level} ${when}`;
+  return `${aboveOrBelow(difference)} your usual ${level} ${when}`;
 }
 
 export function ReserveSummary({ view }: { view: ReserveView }) {

@@ -1,11 +1,11 @@
 import { LEAST_USUAL_LOAD, RESERVE_RULES, reserveStatement, USUAL_STRESS } from '@recovery/core';
-import { formatDuration, formatNumber, formatSigned } from '@recovery/core/format';
+import { formatDuration, formatNumber, formatPercent, formatSigned } from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
 import { openingReason } from './statement/reasons';
 import type { ReserveView } from './use-reserve-view';
 import { yardstick } from './words';
 
-const percent = (share: number) => `${formatNumber(share * 100, 1)}%`;
+const percent = (share: number) => formatPercent(share, 1);
 
 export function scoringSteps(view: ReserveView): ScoringStep[] {
   const { score } = view;

@@ -1,11 +1,11 @@
 import { type DayScore, LEAST_USUAL_LOAD, type ReserveEvent } from '@recovery/core';
-import { formatClockMinute, formatNumber } from '@recovery/core/format';
+import { clockAt, formatNumber } from '@recovery/core/format';
 import type { ColorRole } from '@/theme';
 import type { ReserveView } from './use-reserve-view';
 
 /** The day's last instant reads "24:00", so that it is not taken for its first. */
 export const dayClock = ({ calendar, score }: ReserveView, instant: number): string => {
-  const clock = formatClockMinute(calendar.clockMinute(instant));
+  const clock = clockAt(calendar, instant);
   return instant === score.end && clock === '00:00' ? '24:00' : clock;
 };
 

@@ -1,5 +1,5 @@
 import { dateOfDay } from '@recovery/core';
-import { formatClockMinute, formatDuration } from '@recovery/core/format';
+import { clockAt, formatDuration } from '@recovery/core/format';
 import { Card } from '@/components/card';
 import { formatDate } from '@/components/dates';
 import { Section } from '@/components/section';
@@ -21,7 +21,7 @@ export function ScoreChanges({ date, figure }: { date: string; figure: Figure })
 
   function when(time: number): string {
     const day = dateOfDay(calendar.dayOf(time));
-    const clock = formatClockMinute(calendar.clockMinute(time));
+    const clock = clockAt(calendar, time);
     return day === date ? `at ${clock}` : `on ${formatDate(day, 'd MMM')} at ${clock}`;
   }
 

@@ -1,7 +1,6 @@
 import { BASELINE_DAYS, type DayScore } from '@recovery/core';
-import { formatDuration, plural } from '@recovery/core/format';
+import { formatDuration, formatPercent, plural } from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
-import { percent } from './words';
 
 function debtSum({ debtNights, sleepDebtMin }: DayScore): string {
   const short = debtNights.map(({ shortfall }) => shortfall).filter((minutes) => minutes > 0);
@@ -26,7 +25,7 @@ export function scoringSteps(score: DayScore | null): ScoringStep[] {
       title: 'Efficiency',
       text: 'Time asleep divided by the time from bedtime to wake. A night estimated from time in bed has none.',
       yours: night?.efficiency
-        ? `${formatDuration(night.asleep)} ÷ ${formatDuration(night.inBed)} = ${percent(night.efficiency)}`
+        ? `${formatDuration(night.asleep)} ÷ ${formatDuration(night.inBed)} = ${formatPercent(night.efficiency)}`
         : undefined,
     },
     {

@@ -11,8 +11,6 @@ export function signedDuration(minutes: number): string {
   return (minutes === 0 ? '' : sign) + formatDuration(minutes);
 }
 
-export const percent = (share: number) => `${Math.round(share * 100)}%`;
-
 /** How a device measured a sleep. */
 export function methodOf({ kind, staged }: SleepSummary): string {
   if (kind === 'estimated') return 'time in bed only';

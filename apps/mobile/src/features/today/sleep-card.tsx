@@ -1,9 +1,10 @@
 import type { DayScore, Night } from '@recovery/core';
-import { formatDuration, noValue } from '@recovery/core/format';
+import { aboveOrBelow, formatDuration, noValue } from '@recovery/core/format';
 import { StackedBar } from '@/components/chart/stacked-bar';
 import { Text } from '@/components/text';
 import { isFirstReading } from '@/features/score-detail/input-words';
 import { noNightTitle } from '@/features/score-detail/missing-words';
+import { stageLooks } from '@/features/sleep/night/stages';
 import { ScoreCard } from './score-card';
 import { useIsNightAwaited } from './use-night-awaited';
 
@@ -11,16 +12,14 @@ function againstUsual({ usualSleepMin, inputs }: DayScore, sleep: Night): string
   if (sleep.asleep > 0 && inputs.sleep && isFirstReading(inputs.sleep)) return 'No usual yet';
   const difference = sleep.asleep - (usualSleepMin ?? sleep.asleep);
   if (difference === 0) return 'The same as usual';
-  return `${formatDuration(difference)} ${difference > 0 ? 'above' : 'below'} usual`;
+  return `${aboveOrBelow(difference, formatDuration)} usual`;
 }
 
 function StagesBar({ night }: { night: Night | null }) {
-  const stages = [
-    { name: 'Deep', value: night?.deep ?? 0, color: 'stageDeep' },
-    { name: 'Light', value: night?.light ?? 0, color: 'stageLight' },
-    { name: 'REM', value: night?.rem ?? 0, color: 'stageRem' },
-    { name: 'Awake', value: night?.awake ?? 0, color: 'stageAwake' },
-  ] as const;
+  const stages = (['deep', 'light', 'rem', 'awake'] as const).map((stage) => ({
+    ...stageLooks[stage],
+    value: night?.[stage] ?? 0,
+  }));
   if (!night?.staged)
     return (
       <StackedBar

@@ -2,7 +2,7 @@ import type { DayScore } from '@recovery/core';
 import { formatDuration } from '@recovery/core/format';
 import { useMemo, useState } from 'react';
 import { Card } from '@/components/card';
-import { formatLongDate, shiftMonth } from '@/components/dates';
+import { formatLongDate, monthOf, shiftMonth } from '@/components/dates';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -20,8 +20,6 @@ import { TrainingCalendar } from './training-calendar';
 import { trainingTotals, weeksOf } from './weeks';
 import { WeeksSection } from './weeks-section';
 import { WorkoutList } from './workout-list';
-
-const monthOf = (date: string) => date.slice(0, 7);
 
 function useMonth(month: string) {
   const weeks = useMemo(() => weeksOf(month), [month]);

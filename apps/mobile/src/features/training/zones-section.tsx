@@ -1,4 +1,4 @@
-import { type ScoredWorkout, sum, zoneFloor } from '@recovery/core';
+import { type ScoredWorkout, sum } from '@recovery/core';
 import { formatDuration, formatList, formatNumber } from '@recovery/core/format';
 import { Card } from '@/components/card';
 import { StackedBar } from '@/components/chart/stacked-bar';
@@ -7,6 +7,7 @@ import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { zoneRoles } from '@/theme';
+import { zoneRange } from './zone-range';
 
 function noteOn({ estimatedMinutes, category, minutes, zoneMinutes }: ScoredWorkout, max: number) {
   const notes = [`Zones are shares of your max heart rate of ${max} bpm.`];
@@ -30,9 +31,7 @@ export function ZonesSection({
 }) {
   const zones = zoneRoles.map((color, index) => {
     const zone = index + 1;
-    const from = zoneFloor(zone, maxHeartRate);
-    const range =
-      zone < zoneRoles.length ? `${from}–${zoneFloor(zone + 1, maxHeartRate) - 1}` : `${from}+`;
+    const range = zoneRange(zone, maxHeartRate);
     return { zone, color, range, value: workout.zoneMinutes[index] ?? 0 };
   });
   return (

@@ -5,7 +5,13 @@ import {
   type StatementRow,
   isStressful,
 } from '@recovery/core';
-import { capitalise, clockChangeIn, formatDuration, formatNumber } from '@recovery/core/format';
+import {
+  aboveOrBelow,
+  capitalise,
+  clockChangeIn,
+  formatDuration,
+  formatNumber,
+} from '@recovery/core/format';
 import { formatDate } from '@/components/dates';
 import { firstFreeInstant } from '../curve/periods';
 import type { ReserveView } from '../use-reserve-view';
@@ -22,7 +28,7 @@ export interface Reason {
 function against(what: string, value: number, usual: number): string {
   const difference = Math.round(value - usual);
   if (difference === 0) return `${what} at your usual`;
-  return `${what} ${Math.abs(difference)} ${difference > 0 ? 'above' : 'below'} your usual`;
+  return `${what} ${aboveOrBelow(difference)} your usual`;
 }
 
 function stressReason({ score }: ReserveView, index: number): string {

@@ -1,5 +1,5 @@
 import type { ReserveDay, ReserveEvent } from '@recovery/core';
-import { formatSigned } from '@recovery/core/format';
+import { formatSigned, formatSum } from '@recovery/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
@@ -11,7 +11,6 @@ type Kind = ReserveEvent['kind'];
 
 export function TotalsCard({ score, totals }: { score: ReserveDay; totals: Record<Kind, number> }) {
   const entries = Object.entries(totals) as [Kind, number][];
-  const terms = entries.map(([, total]) => `${total < 0 ? '−' : '+'} ${Math.abs(total)}`);
   return (
     <Card aria-label="Totals">
       <Row wrap align="flex-start">
@@ -24,7 +23,9 @@ export function TotalsCard({ score, totals }: { score: ReserveDay; totals: Recor
           </View>
         ))}
       </Row>
-      <Text variant="caption">{`${score.reserveOpen} ${terms.join(' ')} = ${score.reserve}`}</Text>
+      <Text variant="caption">
+        {formatSum(score.reserveOpen, Object.values(totals), score.reserve)}
+      </Text>
     </Card>
   );
 }

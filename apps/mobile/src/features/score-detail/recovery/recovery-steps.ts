@@ -8,7 +8,14 @@ import {
   type DayScore,
   type RecoveryInput,
 } from '@recovery/core';
-import { formatNumber, measures, plural, pointsText, withUnit } from '@recovery/core/format';
+import {
+  formatNumber,
+  formatSum,
+  measures,
+  plural,
+  pointsText,
+  withUnit,
+} from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
 import { recoveryInputs } from '../input-words';
 import { bands } from './recovery-words';
@@ -40,14 +47,14 @@ function totalStep({
   strainTargetHigh,
 }: DayScore): ScoringStep {
   const { high, moderate } = RECOVERY_BANDS;
-  const terms = recoveryParts.map(({ points }) => `${points < 0 ? '−' : '+'} ${Math.abs(points)}`);
+  const terms = recoveryParts.map(({ points }) => points);
   return {
     title: 'The total',
     text: `The points are rounded, added to ${USUAL_RECOVERY} and kept between 0 and 100. From ${high.from} recovery is high, from ${moderate.from} it is moderate, and below that it is low. The band sets your strain target.`,
     yours:
       recovery === null
         ? undefined
-        : `${USUAL_RECOVERY} ${terms.join(' ')} = ${recovery}. ${bands[recoveryBand(recovery)].word}, so your target is ${strainTargetLow}–${strainTargetHigh}.`,
+        : `${formatSum(USUAL_RECOVERY, terms, recovery)}. ${bands[recoveryBand(recovery)].word}, so your target is ${strainTargetLow}–${strainTargetHigh}.`,
   };
 }
 

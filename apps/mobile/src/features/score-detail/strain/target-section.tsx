@@ -1,8 +1,8 @@
-import { zoneFloor } from '@recovery/core';
 import { Card } from '@/components/card';
 import { Section } from '@/components/section';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
+import { zoneRange } from '@/features/training/zone-range';
 import type { DetailProps } from '../detail-props';
 import { targetAdvice } from './target-words';
 
@@ -12,7 +12,7 @@ export function TargetSection(props: DetailProps) {
   const { maxHeartRate } = props.score;
   const zones = options.map(({ zone }) => ({
     label: `Zone ${zone}`,
-    value: `${zoneFloor(zone, maxHeartRate)}–${zoneFloor(zone + 1, maxHeartRate) - 1}`,
+    value: zoneRange(zone, maxHeartRate),
     unit: 'bpm',
   }));
   return (

@@ -1,5 +1,5 @@
 import { HOUR, USUAL_STRESS, type Calendar, type DayScore } from '@recovery/core';
-import { formatClockMinute } from '@recovery/core/format';
+import { clockAt } from '@recovery/core/format';
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { ChartFrame } from '@/components/chart/chart-frame';
@@ -73,7 +73,7 @@ export function StressChart({ score, calendar, height, cursor = null, overlay }:
             y={height - 3}
             anchor={index === 0 ? 'start' : 'middle'}
           >
-            {formatClockMinute(calendar.clockMinute(score.start + index * HOUR))}
+            {clockAt(calendar, score.start + index * HOUR)}
           </ChartLabel>
         ))}
         {cursor !== null && (

@@ -6,11 +6,18 @@ import {
   type DayScore,
   type ScoredHour,
 } from '@recovery/core';
-import { formatClockMinute, formatNumber, measures, plural, withUnit } from '@recovery/core/format';
+import {
+  aboveOrBelow,
+  clockAt,
+  formatNumber,
+  formatPercent,
+  measures,
+  plural,
+  withUnit,
+} from '@recovery/core/format';
 import type { ScoringStep } from '@/components/how-its-scored';
 
-export const hourClock = (calendar: Calendar, { start }: ScoredHour) =>
-  formatClockMinute(calendar.clockMinute(start));
+export const hourClock = (calendar: Calendar, { start }: ScoredHour) => clockAt(calendar, start);
 
 export function peakHour({ hours }: DayScore): ScoredHour | undefined {
   const highest = Math.max(...hours.map(({ stress }) => stress ?? -1));
@@ -21,7 +28,7 @@ export function peakHour({ hours }: DayScore): ScoredHour | undefined {
 export function againstUsualStress(stress: number): string {
   const difference = stress - USUAL_STRESS;
   if (difference === 0) return 'The same as a usual hour';
-  return `${Math.abs(difference)} ${difference > 0 ? 'above' : 'below'} a usual hour`;
+  return `${aboveOrBelow(difference)} a usual hour`;
 }
 
 export function describeHour(calendar: Calendar, hour: ScoredHour): string {
@@ -58,7 +65,7 @@ export function stressSteps(score: DayScore, calendar: Calendar): ScoringStep[] 
     },
     {
       title: 'Each hour',
-      text: `A usual hour scores ${USUAL_STRESS}. A higher heart rate or a lower HRV raises it, up to 100. Heart rate makes up ${formatNumber(STRESS_WEIGHTS.hr * 100)}% of the change, or all of it in an hour without HRV.`,
+      text: `A usual hour scores ${USUAL_STRESS}. A higher heart rate or a lower HRV raises it, up to 100. Heart rate makes up ${formatPercent(STRESS_WEIGHTS.hr)} of the change, or all of it in an hour without HRV.`,
       yours: peak && `Your highest hour: ${describeHour(calendar, peak)}.`,
     },
     {

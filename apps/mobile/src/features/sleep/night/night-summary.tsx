@@ -1,5 +1,11 @@
 import { CALIBRATION_DAYS, type DayScore, type Night, usualNight } from '@recovery/core';
-import { clockAt, formatClockMinute, formatDuration, noValue } from '@recovery/core/format';
+import {
+  clockAt,
+  formatClockMinute,
+  formatDuration,
+  formatPercent,
+  noValue,
+} from '@recovery/core/format';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/badge';
 import { Column } from '@/components/column';
@@ -8,7 +14,6 @@ import { Row } from '@/components/row';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
 import type { ScoredView } from '../use-sleep-view';
-import { percent } from '../words';
 
 function againstUsual(
   { usualSleepMin, inputs, correction }: DayScore,
@@ -81,8 +86,8 @@ export function NightStats({ view, night }: { view: ScoredView; night: Night }) 
         },
         {
           label: 'Efficiency',
-          value: efficiency === null ? noValue : percent(efficiency),
-          note: efficiency === null ? 'Not measured' : note(usual?.efficiency, percent),
+          value: efficiency === null ? noValue : formatPercent(efficiency),
+          note: efficiency === null ? 'Not measured' : note(usual?.efficiency, formatPercent),
           testID: 'efficiency',
         },
       ]}

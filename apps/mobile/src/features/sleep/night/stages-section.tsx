@@ -1,6 +1,6 @@
 import { FEWEST_USUAL_NIGHTS, type Night, type UsualStages, usualStages } from '@recovery/core';
 
-import { formatDuration, noValue } from '@recovery/core/format';
+import { formatDuration, formatPercent, noValue } from '@recovery/core/format';
 import { Card } from '@/components/card';
 import { StackedBar } from '@/components/chart/stacked-bar';
 import { ListCard } from '@/components/list-card';
@@ -8,7 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { BarTable, type TableRow } from '../bar-table';
 import type { ScoredView } from '../use-sleep-view';
-import { percent, signedDuration } from '../words';
+import { signedDuration } from '../words';
 import { stageLooks } from './stages';
 
 function stageParts(night: Night, usuals: UsualStages | null) {
@@ -42,7 +42,7 @@ function stageRow(part: Part, asleep: number, scale: number): TableRow {
   const note = outOfRange(part);
   return {
     name,
-    aside: part.hasShare ? percent(value / Math.max(1, asleep)) : undefined,
+    aside: part.hasShare ? formatPercent(value / Math.max(1, asleep)) : undefined,
     cells: [
       { text: formatDuration(value) },
       { text: usual === null ? noValue : formatDuration(usual), quiet: true },
