@@ -159,3 +159,16 @@ test('a detail without data, or of no known score, says so', async ({ app, page 
   await page.getByRole('button', { name: 'Go to Today' }).click();
   await app.expectToday();
 });
+
+test('without any data, each screen about a day offers a way to get some', async ({
+  app,
+  page,
+}) => {
+  await app.start();
+  for (const path of ['/score/recovery', '/sleep', '/reserve', '/vitals']) {
+    await page.goto(path);
+    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Try sample data' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Previous day' })).toHaveCount(0);
+  }
+});

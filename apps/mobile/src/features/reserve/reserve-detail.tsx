@@ -1,7 +1,7 @@
 import { HowItsScored } from '@/components/how-its-scored';
 import { SegmentedControl } from '@/components/segmented-control';
 import { TwoColumns } from '@/components/two-columns';
-import { useIsNightAwaited } from '@/features/today/use-night-awaited';
+import { useIsNightAwaited } from '@/features/day/use-night-awaited';
 import { useLayout } from '@/theme';
 import { CurveCard } from './curve/curve-card';
 import { OutlookSection } from './outlook/outlook-section';

@@ -1,19 +1,14 @@
 import { useState } from 'react';
-import { DayStepper } from '@/components/day-stepper';
 import { QueryState } from '@/components/query-state';
-import { Screen } from '@/components/screen';
-import { useHealthStatus } from '@/features/health/use-health';
-import { EmptyDay } from '@/features/score-detail/empty-day';
-import { NoData } from '@/features/today/no-data';
-import { ShownDayNotice } from '@/features/today/shown-day-notice';
-import { useViewedDay } from '@/features/today/use-viewed-day';
+import { DayScreen } from '@/features/day/day-screen';
+import { EmptyDay } from '@/features/day/empty-day';
+import { useViewedDay } from '@/features/day/use-viewed-day';
 import { type Range, ReserveDetail } from './reserve-detail';
 import { useReserveView } from './use-reserve-view';
 
 export function ReserveScreen({ date }: { date?: string }) {
   const day = useViewedDay(date);
   const query = useReserveView(day.date);
-  const { hasData, sample } = useHealthStatus();
   const [range, setRange] = useState<Range>('day');
 
   function openDay(next: string) {
@@ -22,20 +17,12 @@ export function ReserveScreen({ date }: { date?: string }) {
   }
 
   return (
-    <Screen back title="Reserve" subtitle={sample ? 'Sample data' : undefined} width="dashboard">
-      {hasData ? (
-        <>
-          <DayStepper {...day} />
-          <ShownDayNotice date={day.date} />
-          <QueryState query={query} empty={<EmptyDay />}>
-            {(view) => (
-              <ReserveDetail view={view} range={range} onRange={setRange} onOpenDay={openDay} />
-            )}
-          </QueryState>
-        </>
-      ) : (
-        <NoData />
-      )}
-    </Screen>
+    <DayScreen title="Reserve" day={day} width="dashboard">
+      <QueryState query={query} empty={<EmptyDay />}>
+        {(view) => (
+          <ReserveDetail view={view} range={range} onRange={setRange} onOpenDay={openDay} />
+        )}
+      </QueryState>
+    </DayScreen>
   );
 }

@@ -1,17 +1,14 @@
 import { useMemo, type ComponentType } from 'react';
-import { DayStepper } from '@/components/day-stepper';
 import { QueryState } from '@/components/query-state';
-import { Screen } from '@/components/screen';
 import { useHeldQuery } from '@/components/use-held-query';
-import { useHealthStatus } from '@/features/health/use-health';
+import { DayScreen } from '@/features/day/day-screen';
+import { EmptyDay } from '@/features/day/empty-day';
+import { useViewedDay } from '@/features/day/use-viewed-day';
 import { useCalendar } from '@/features/scores/use-member';
 import { useDayScore } from '@/features/scores/use-scores';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
-import { ShownDayNotice } from '@/features/today/shown-day-notice';
-import { useViewedDay } from '@/features/today/use-viewed-day';
 import { useNow } from '@/platform/clock';
 import type { DetailProps } from './detail-props';
-import { EmptyDay } from './empty-day';
 import { RecoveryDetail } from './recovery/recovery-detail';
 import { StrainDetail } from './strain/strain-detail';
 import { StressDetail } from './stress/stress-detail';
@@ -44,11 +41,8 @@ function DetailScreen({ title, Body, date, hour }: Detail & Link) {
   const query = useDayWithHistory(day.date);
   const calendar = useCalendar();
   const now = useNow();
-  const { sample } = useHealthStatus();
   return (
-    <Screen back title={title} subtitle={sample ? 'Sample data' : undefined} width="dashboard">
-      <DayStepper {...day} />
-      <ShownDayNotice date={day.date} />
+    <DayScreen title={title} day={day} width="dashboard">
       <QueryState query={query} empty={<EmptyDay />}>
         {(data) => (
           <Body
@@ -59,7 +53,7 @@ function DetailScreen({ title, Body, date, hour }: Detail & Link) {
           />
         )}
       </QueryState>
-    </Screen>
+    </DayScreen>
   );
 }
 

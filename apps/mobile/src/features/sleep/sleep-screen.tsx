@@ -1,13 +1,9 @@
 import { useRef, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { Button } from '@/components/button';
-import { DayStepper } from '@/components/day-stepper';
 import { QueryState } from '@/components/query-state';
-import { Screen } from '@/components/screen';
-import { useHealthStatus } from '@/features/health/use-health';
-import { NoData } from '@/features/today/no-data';
-import { ShownDayNotice } from '@/features/today/shown-day-notice';
-import { useViewedDay } from '@/features/today/use-viewed-day';
+import { DayScreen } from '@/features/day/day-screen';
+import { useViewedDay } from '@/features/day/use-viewed-day';
 import { CorrectionDialog } from './correction/correction-dialog';
 import { SleepDetail } from './sleep-detail';
 import { isScored, useSleepView } from './use-sleep-view';
@@ -15,7 +11,6 @@ import { isScored, useSleepView } from './use-sleep-view';
 export function SleepScreen({ date }: { date?: string }) {
   const day = useViewedDay(date);
   const query = useSleepView(day.date);
-  const { hasData, sample } = useHealthStatus();
   const scroll = useRef<ScrollView>(null);
   const top = useRef<View>(null);
   const [correcting, setCorrecting] = useState(false);
@@ -33,12 +28,12 @@ export function SleepScreen({ date }: { date?: string }) {
   }
 
   return (
-    <Screen
-      back
+    <DayScreen
       title="Sleep"
-      subtitle={sample ? 'Sample data' : undefined}
+      day={day}
       width="dashboard"
       scrollRef={scroll}
+      topRef={top}
       action={
         recorded && (
           <Button
@@ -50,26 +45,16 @@ export function SleepScreen({ date }: { date?: string }) {
         )
       }
     >
-      {hasData ? (
-        <>
-          <View ref={top}>
-            <DayStepper {...day} />
-          </View>
-          <ShownDayNotice date={day.date} />
-          <QueryState query={query}>
-            {(loaded) => (
-              <SleepDetail
-                view={loaded}
-                onOpenDay={openDay}
-                onScrollTo={scrollTo}
-                onCorrect={() => setCorrecting(true)}
-              />
-            )}
-          </QueryState>
-        </>
-      ) : (
-        <NoData />
-      )}
+      <QueryState query={query}>
+        {(loaded) => (
+          <SleepDetail
+            view={loaded}
+            onOpenDay={openDay}
+            onScrollTo={scrollTo}
+            onCorrect={() => setCorrecting(true)}
+          />
+        )}
+      </QueryState>
       {correcting && recorded && view && isScored(view) && (
         <CorrectionDialog
           key={view.date}
@@ -78,6 +63,6 @@ export function SleepScreen({ date }: { date?: string }) {
           onClose={() => setCorrecting(false)}
         />
       )}
-    </Screen>
+    </DayScreen>
   );
 }

@@ -3,13 +3,13 @@ import { deviationOf, type Measure, measures, noValue } from '@recovery/core/for
 import { StyleSheet } from 'react-native';
 import { StatRow } from '@/components/stat-row';
 import { Touchable } from '@/components/touchable';
+import { openDetail } from '@/features/day/open-detail';
 import { DeviationArrow } from '@/features/score-detail/deviation-arrow';
 import { isFirstReading } from '@/features/score-detail/input-words';
 import { showsWatch } from '@/features/score-detail/missing-words';
 import { RecoverySummary } from '@/features/score-detail/recovery/recovery-summary';
 import { radius, space } from '@/theme';
 import { CardLabel } from './card-label';
-import { openDetail } from './open-detail';
 
 const shownInputs = [
   ['hrv', 'HRV'],

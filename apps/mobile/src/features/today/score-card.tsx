@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/card';
+import { openDetail } from '@/features/day/open-detail';
 import { flexible, space, useLayout } from '@/theme';
 import { CardLabel } from './card-label';
-import { openDetail } from './open-detail';
 
 const scores = {
   strain: { title: 'Strain', path: '/score/strain' },

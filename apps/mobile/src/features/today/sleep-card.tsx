@@ -2,11 +2,11 @@ import type { DayScore, Night } from '@recovery/core';
 import { aboveOrBelow, formatDuration, noValue } from '@recovery/core/format';
 import { StackedBar } from '@/components/chart/stacked-bar';
 import { Text } from '@/components/text';
+import { useIsNightAwaited } from '@/features/day/use-night-awaited';
 import { isFirstReading } from '@/features/score-detail/input-words';
 import { noNightTitle } from '@/features/score-detail/missing-words';
 import { stageLooks } from '@/features/sleep/night/stages';
 import { ScoreCard } from './score-card';
-import { useIsNightAwaited } from './use-night-awaited';
 
 function againstUsual({ usualSleepMin, inputs }: DayScore, sleep: Night): string {
   if (sleep.asleep > 0 && inputs.sleep && isFirstReading(inputs.sleep)) return 'No usual yet';

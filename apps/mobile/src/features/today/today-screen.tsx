@@ -6,14 +6,14 @@ import { IconButton } from '@/components/icon-button';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useHeldQuery } from '@/components/use-held-query';
+import { EmptyDay } from '@/features/day/empty-day';
+import { NoData } from '@/features/day/no-data';
+import { ShownDayNotice } from '@/features/day/shown-day-notice';
+import { useViewedDay } from '@/features/day/use-viewed-day';
 import { useHealthActions, useHealthStatus } from '@/features/health/use-health';
-import { EmptyDay } from '@/features/score-detail/empty-day';
 import { useDayScore } from '@/features/scores/use-scores';
 import { DayOverview } from './day-overview';
 import { HealthNotices } from './health-notices';
-import { NoData } from './no-data';
-import { ShownDayNotice } from './shown-day-notice';
-import { useViewedDay } from './use-viewed-day';
 
 function heading(date: string, today: string) {
   const subtitle = formatDate(date, 'EEE d MMMM');

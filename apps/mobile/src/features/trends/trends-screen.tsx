@@ -8,10 +8,10 @@ import { QueryState } from '@/components/query-state';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
+import { NoData } from '@/features/day/no-data';
 import { useHealthActions, useHealthStatus } from '@/features/health/use-health';
 import { useScores } from '@/features/scores/use-scores';
 import { useShownDay } from '@/features/scores/use-shown-day';
-import { NoData } from '@/features/today/no-data';
 import { type MetricName, metrics, RANGES, trendOf } from './trend';
 import { TrendDetail } from './trend-detail';
 

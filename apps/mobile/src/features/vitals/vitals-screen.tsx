@@ -2,22 +2,18 @@ import { type DayScore, shiftDate } from '@recovery/core';
 import { clockAt } from '@recovery/core/format';
 import { useMemo } from 'react';
 import { formatDate } from '@/components/dates';
-import { DayStepper } from '@/components/day-stepper';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { QueryState } from '@/components/query-state';
-import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { useHeldQuery } from '@/components/use-held-query';
-import { useHealthStatus } from '@/features/health/use-health';
+import { DayScreen } from '@/features/day/day-screen';
+import { EmptyDay } from '@/features/day/empty-day';
+import { useViewedDay } from '@/features/day/use-viewed-day';
 import { useProfile } from '@/features/profile/use-profile';
-import { EmptyDay } from '@/features/score-detail/empty-day';
 import { useCalendar } from '@/features/scores/use-member';
 import { useScores } from '@/features/scores/use-scores';
-import { NoData } from '@/features/today/no-data';
-import { ShownDayNotice } from '@/features/today/shown-day-notice';
-import { useViewedDay } from '@/features/today/use-viewed-day';
 import { OTHER_READING_DAYS, otherReadings } from './other-readings';
 import { VitalCard } from './vital-card';
 import { type Vital, vitals } from './vitals';
@@ -54,15 +50,12 @@ function useVitalDays(date: string) {
 export function VitalsScreen({ date }: { date?: string }) {
   const day = useViewedDay(date);
   const query = useVitalDays(day.date);
-  const { hasData, sample } = useHealthStatus();
   return (
-    <Screen back title="Vitals" subtitle={sample ? 'Sample data' : undefined}>
-      {hasData && <DayStepper {...day} />}
-      <ShownDayNotice date={day.date} />
+    <DayScreen title="Vitals" day={day}>
       <QueryState query={query}>
         {({ days, score }) => (
           <>
-            {!score && (hasData ? <EmptyDay /> : <NoData />)}
+            {!score && <EmptyDay />}
             {score &&
               (Object.keys(vitals) as Vital[]).map((vital) => (
                 <VitalCard key={vital} vital={vital} score={score} days={days} />
@@ -74,6 +67,6 @@ export function VitalsScreen({ date }: { date?: string }) {
           </>
         )}
       </QueryState>
-    </Screen>
+    </DayScreen>
   );
 }

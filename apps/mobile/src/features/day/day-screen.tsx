@@ -1,0 +1,34 @@
+import type { ComponentProps, Ref } from 'react';
+import { View } from 'react-native';
+import { DayStepper } from '@/components/day-stepper';
+import { Screen } from '@/components/screen';
+import { useHealthStatus } from '@/features/health/use-health';
+import { NoData } from './no-data';
+import { ShownDayNotice } from './shown-day-notice';
+import type { useViewedDay } from './use-viewed-day';
+
+interface Props extends Omit<ComponentProps<typeof Screen>, 'back' | 'subtitle'> {
+  day: ReturnType<typeof useViewedDay>;
+  /** The stepper, which is the top of what scrolls. */
+  topRef?: Ref<View>;
+}
+
+/** The frame of a screen about one day. Its children show once there is any health data. */
+export function DayScreen({ day, topRef, children, ...screen }: Props) {
+  const { hasData, sample } = useHealthStatus();
+  return (
+    <Screen {...screen} back subtitle={sample ? 'Sample data' : undefined}>
+      {hasData ? (
+        <>
+          <View ref={topRef}>
+            <DayStepper {...day} />
+          </View>
+          <ShownDayNotice date={day.date} />
+          {children}
+        </>
+      ) : (
+        <NoData />
+      )}
+    </Screen>
+  );
+}
