@@ -1,5 +1,6 @@
 import { factorInsights, shiftDate } from '@recovery/core';
 import { useMemo } from 'react';
+import { joinQueries } from '@/components/join-queries';
 import { useJournal } from '@/features/journal/use-journal';
 import { useToday } from '@/features/scores/use-member';
 import { useRecoveries } from '@/features/scores/use-scores';
@@ -26,9 +27,5 @@ export function useInsights() {
     }));
   }, [journal.data, scores.data]);
 
-  return {
-    data,
-    isError: journal.isError || scores.isError,
-    refetch: () => Promise.all([journal.refetch(), scores.refetch()]),
-  };
+  return joinQueries(data, [journal, scores]);
 }

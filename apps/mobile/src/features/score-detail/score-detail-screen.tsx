@@ -1,4 +1,5 @@
 import { useMemo, type ComponentType } from 'react';
+import { joinQueries } from '@/components/join-queries';
 import { QueryState } from '@/components/query-state';
 import { useHeldQuery } from '@/components/use-held-query';
 import { DayScreen } from '@/features/day/day-screen';
@@ -64,9 +65,5 @@ function useDayWithHistory(date: string) {
     () => score.data && history.data && { ...history.data, score: score.data },
     [score.data, history.data],
   );
-  return useHeldQuery({
-    data,
-    isError: score.isError || history.isError,
-    refetch: () => Promise.all([score.refetch(), history.refetch()]),
-  });
+  return useHeldQuery(joinQueries(data, [score, history]));
 }

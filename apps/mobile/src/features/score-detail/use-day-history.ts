@@ -1,5 +1,6 @@
 import { BASELINE_DAYS, shiftDate } from '@recovery/core';
 import { useMemo } from 'react';
+import { joinQueries } from '@/components/join-queries';
 import { useDigestsBefore, useScores } from '@/features/scores/use-scores';
 
 /** The scores of the 30 days before a date and the digests that it was scored from, as one query. */
@@ -10,9 +11,5 @@ export function useDayHistory(date: string) {
     () => scores.data && digests.data && { earlier: scores.data, digests: digests.data },
     [scores.data, digests.data],
   );
-  return {
-    data,
-    isError: scores.isError || digests.isError,
-    refetch: () => Promise.all([scores.refetch(), digests.refetch()]),
-  };
+  return joinQueries(data, [scores, digests]);
 }

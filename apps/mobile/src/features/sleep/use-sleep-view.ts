@@ -8,6 +8,7 @@ import {
   type SleepDay,
 } from '@recovery/core';
 import { useMemo } from 'react';
+import { joinQueries } from '@/components/join-queries';
 import { useHeldQuery } from '@/components/use-held-query';
 import { useCalendar } from '@/features/scores/use-member';
 import { useDayScore, useDigestsBefore, usePacks } from '@/features/scores/use-scores';
@@ -32,12 +33,10 @@ export function useSleepView(date: string) {
   const calendar = useCalendar();
   const day = dayOfDate(date);
   const { start, end } = calendar.daySpan(day);
-  const reads = [
-    useDayScore(date),
-    useDigestsBefore(shiftDate(date, 2)),
-    usePacks({ start: start - DAY, end }),
-  ] as const;
-  const [{ data: score }, { data: days }, { data: packs }] = reads;
+  const scoreRead = useDayScore(date);
+  const daysRead = useDigestsBefore(shiftDate(date, 2));
+  const packsRead = usePacks({ start: start - DAY, end });
+  const [score, days, packs] = [scoreRead.data, daysRead.data, packsRead.data];
 
   const loaded = useMemo<SleepView | undefined>(
     () =>
@@ -46,9 +45,5 @@ export function useSleepView(date: string) {
         : days && packs && { date, day, score, days, packs, calendar },
     [date, day, score, days, packs, calendar],
   );
-  return useHeldQuery({
-    data: loaded,
-    isError: reads.some((read) => read.isError),
-    refetch: () => Promise.all(reads.map((read) => read.refetch())),
-  });
+  return useHeldQuery(joinQueries(loaded, [scoreRead, daysRead, packsRead]));
 }

@@ -9,6 +9,7 @@ import {
   shiftDate,
 } from '@recovery/core';
 import { useMemo } from 'react';
+import { joinQueries } from '@/components/join-queries';
 import { useMember } from '@/features/scores/use-member';
 import { useDigestsBefore, usePacksForDay } from '@/features/scores/use-scores';
 import { useNow } from '@/platform/clock';
@@ -50,10 +51,5 @@ export function useOutlook({ score, calendar, until }: ReserveView, wanted: bool
     return projection && { ...projection, ...end, soFar };
   }, [wanted, packs.data, digests.data, nights.data, score, member, now, calendar]);
 
-  const reads = [packs, digests, nights];
-  return {
-    data,
-    isError: reads.some((read) => read.isError),
-    refetch: () => Promise.all(reads.map((read) => read.refetch())),
-  };
+  return joinQueries(data, [packs, digests, nights]);
 }
