@@ -1,6 +1,6 @@
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { MissingEntry } from '@/features/log/missing-entry';
+import { MissingEntry } from '@/features/entries/missing-entry';
 import { PanelForm } from './panel-form';
 import { usePanel } from './use-panel';
 

@@ -11,7 +11,7 @@ import { Companions } from '../shell/companions';
 import { StorageProvider } from '../storage/storage-provider';
 
 const HealthScreen = lazy(() => import('./health-screen'));
-const PaywallScreen = lazy(() => import('../billing/paywall-screen'));
+const PaywallScreen = lazy(() => import('./paywall-screen'));
 
 /** Opens the member's own client and storage, then asks for health access and a subscription. */
 export function MemberGates({ user, children }: { user: User; children: ReactNode }) {

@@ -5,10 +5,10 @@ import { DayStepper } from '@/components/day-stepper';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { PanelList } from '@/features/blood/panel-list';
+import { FIRST_LOG_DATE, logDate } from '@/features/entries/log-dates';
 import { JournalDay } from '@/features/journal/journal-day';
 import { MealsDay } from '@/features/meals/meals-day';
 import { useOwnToday } from '@/features/scores/use-member';
-import { FIRST_LOG_DATE, logDate } from './log-dates';
 
 const PAGES = [
   { value: 'meals', label: 'Meals' },

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useDatabase } from '@/db/use-database';
-import { MissingEntry } from '@/features/log/missing-entry';
+import { MissingEntry } from '@/features/entries/missing-entry';
 import { useChosenFood } from './chosen-food';
 import { ESTIMATE } from './meal-draft';
 import { MealForm } from './meal-form';

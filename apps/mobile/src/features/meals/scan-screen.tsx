@@ -10,7 +10,7 @@ import { SaveFailure } from '@/components/save-failure';
 import { Screen } from '@/components/screen';
 import { useStoredMutation } from '@/db/use-database';
 import { useAccountQueue } from '@/features/account/use-account-queue';
-import { backToLog } from '@/features/log/back-to-log';
+import { backToLog } from '@/features/entries/back-to-log';
 import { useApi } from '@/platform/api';
 import { BarcodeCamera } from './barcode-camera';
 import { useChosenFood } from './chosen-food';

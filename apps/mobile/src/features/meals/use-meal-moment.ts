@@ -1,5 +1,5 @@
 import { dayOfDate } from '@recovery/core';
-import { logDate } from '@/features/log/log-dates';
+import { logDate } from '@/features/entries/log-dates';
 import { useOwnCalendar, useOwnToday } from '@/features/scores/use-member';
 import { useNow } from '@/platform/clock';
 

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Button } from '@/components/button';
-import { ConfirmDialog } from '@/components/confirm-dialog';
-import { SaveFailure } from '@/components/save-failure';
+import { Button } from './button';
+import { ConfirmDialog } from './confirm-dialog';
+import { SaveFailure } from './save-failure';
 
 interface Props {
   label: string;

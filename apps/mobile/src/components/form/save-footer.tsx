@@ -1,8 +1,8 @@
 import { useStore, type AnyFormApi } from '@tanstack/react-form';
-import { Button } from '@/components/button';
-import { LeaveGuard } from '@/components/form/leave-guard';
-import { SaveFailure } from '@/components/save-failure';
-import { Text } from '@/components/text';
+import { Button } from '../button';
+import { SaveFailure } from '../save-failure';
+import { Text } from '../text';
+import { LeaveGuard } from './leave-guard';
 
 interface Props {
   label: string;

@@ -3,11 +3,11 @@ import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { useAccountState } from '../account/account-state';
-import { AccountSection } from '../settings/account-section';
-import { LegalLinks } from '../settings/legal-links';
-import { BackupSection } from '../settings/backup-section';
-import { PlanPicker } from './plan-picker';
+import { useAccountState } from '@/features/account/account-state';
+import { PlanPicker } from '@/features/billing/plan-picker';
+import { AccountSection } from '@/features/settings/account-section';
+import { BackupSection } from '@/features/settings/backup-section';
+import { LegalLinks } from '@/features/settings/legal-links';
 
 const benefits = [
   { icon: 'pulse', color: 'recoveryHigh', text: 'Recovery, with every input explained' },
