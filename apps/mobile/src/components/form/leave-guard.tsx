@@ -3,8 +3,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { holdPage } from '@/platform/hold-page';
-import { ConfirmDialog } from '../confirm-dialog';
 import { goBack } from '../go-back';
+import { DiscardDialog } from './discard-dialog';
 
 /**
  * Asks before a screen with unsaved changes closes. Leaving from the form's `onSubmit`, or after
@@ -38,21 +38,6 @@ export function LeaveGuard({ form }: { form: AnyFormApi }) {
         setHeld(undefined);
         navigation.dispatch(held);
       }}
-    />
-  );
-}
-
-export function DiscardDialog(props: { onKeep: () => void; onDiscard: () => void }) {
-  return (
-    <ConfirmDialog
-      open
-      danger
-      title="Discard your changes?"
-      message="What you entered has not been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      onCancel={props.onKeep}
-      onConfirm={props.onDiscard}
     />
   );
 }

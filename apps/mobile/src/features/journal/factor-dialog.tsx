@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
 import { Button } from '@/components/button';
 import { DeleteButton } from '@/components/delete-button';
-import { Dialog } from '@/components/dialog';
 import { TextField } from '@/components/form/fields';
+import { FormDialog } from '@/components/form/form-dialog';
 import { textInput } from '@/components/form/inputs';
-import { DiscardDialog } from '@/components/form/leave-guard';
 import { useSchemaForm } from '@/components/form/use-schema-form';
 import { SaveFailure } from '@/components/save-failure';
 import { SwitchRow } from '@/components/switch-row';
@@ -31,7 +29,6 @@ const factorSchema = (others: Factor[]) =>
   });
 
 export function FactorDialog({ factor, others, onClose }: Props) {
-  const [discarding, setDiscarding] = useState(false);
   const saving = useStoredMutation('journal', saveOwnFactor);
   const deleting = useStoredMutation('journal', deleteOwnFactor);
   const { form, submit, busy, failure } = useSchemaForm({
@@ -41,10 +38,7 @@ export function FactorDialog({ factor, others, onClose }: Props) {
   });
 
   return (
-    <Dialog
-      title={factor ? 'Edit factor' : 'Add a factor'}
-      onClose={() => (form.state.isDefaultValue ? onClose() : setDiscarding(true))}
-    >
+    <FormDialog form={form} title={factor ? 'Edit factor' : 'Add a factor'} onClose={onClose}>
       <form.Field name="name">
         {(field) => (
           <TextField
@@ -78,8 +72,7 @@ export function FactorDialog({ factor, others, onClose }: Props) {
           onDelete={() => deleting.mutateAsync(factor.key).then(onClose)}
         />
       )}
-      {discarding && <DiscardDialog onKeep={() => setDiscarding(false)} onDiscard={onClose} />}
-    </Dialog>
+    </FormDialog>
   );
 }
 

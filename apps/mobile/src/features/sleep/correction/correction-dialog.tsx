@@ -1,13 +1,11 @@
 import type { NightCorrection, SleepSummary } from '@recovery/core';
 import { clockAt } from '@recovery/core/format';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Button } from '@/components/button';
 import { Column } from '@/components/column';
-import { Dialog } from '@/components/dialog';
 import { ClockField } from '@/components/form/fields';
-import { DiscardDialog } from '@/components/form/leave-guard';
+import { FormDialog } from '@/components/form/form-dialog';
 import { useSchemaForm } from '@/components/form/use-schema-form';
 import { Row } from '@/components/row';
 import { SaveFailure } from '@/components/save-failure';
@@ -38,7 +36,6 @@ interface Props {
 export function CorrectionDialog({ view, night, onClose }: Props) {
   const { date, score, calendar } = view;
   const correct = useCorrectNight();
-  const [discarding, setDiscarding] = useState(false);
   const valuesOf = ({ source, bedtime, wake }: SleepSummary) => ({
     source,
     bedtime: clockAt(calendar, bedtime),
@@ -60,10 +57,7 @@ export function CorrectionDialog({ view, night, onClose }: Props) {
   }
 
   return (
-    <Dialog
-      title="Correct this night"
-      onClose={() => (form.state.isDefaultValue ? onClose() : setDiscarding(true))}
-    >
+    <FormDialog form={form} title="Correct this night" onClose={onClose}>
       {score.sleepOffers.length > 1 && (
         <form.Field name="source">
           {({ state }) => (
@@ -115,8 +109,7 @@ export function CorrectionDialog({ view, night, onClose }: Props) {
           any correction.
         </Text>
       </Column>
-      {discarding && <DiscardDialog onKeep={() => setDiscarding(false)} onDiscard={onClose} />}
-    </Dialog>
+    </FormDialog>
   );
 }
 
