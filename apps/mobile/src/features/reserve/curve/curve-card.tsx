@@ -9,8 +9,9 @@ import { Text } from '@/components/text';
 import { useColors } from '@/theme';
 import type { ReserveView } from '../use-reserve-view';
 import { DayDrawing } from './day-drawing';
+import { CurveDot } from './marks';
 import { periodsOf } from './periods';
-import { CurveDot, LEVELS_WIDTH, plotOf } from './plot';
+import { LEVELS_WIDTH, plotOf } from './plot';
 import { daySummary, type DayTrace, readout } from './readout';
 
 const HEIGHT = 220;

@@ -2,8 +2,9 @@ import type { CurvePoint, UsualPoint } from '@recovery/core';
 import { G, Path, Rect } from 'react-native-svg';
 import { useColors } from '@/theme';
 import type { ReserveView } from '../use-reserve-view';
+import { ClockAxis, CurveLine, LevelGrid } from './marks';
 import type { Period } from './periods';
-import { ClockAxis, CurveLine, LevelGrid, type Plot } from './plot';
+import type { Plot } from './plot';
 
 const STRIP_HEIGHT = 4;
 

@@ -7,7 +7,8 @@ import { formatDate } from '@/components/dates';
 import { Legend } from '@/components/legend';
 import { useCramped } from '@/components/use-cramped';
 import { useColors } from '@/theme';
-import { LevelGrid, type Plot, plotOf } from '../curve/plot';
+import { LevelGrid } from '../curve/marks';
+import { type Plot, plotOf } from '../curve/plot';
 import type { ReserveView } from '../use-reserve-view';
 import { describeLevels, WEEK_DAYS, type WeekDay, weekDays } from './week-days';
 

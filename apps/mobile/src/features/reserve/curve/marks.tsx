@@ -1,29 +1,12 @@
-import { type Calendar, type CurvePoint, MINUTE, type Span } from '@recovery/core';
+import { type Calendar, type CurvePoint, MINUTE } from '@recovery/core';
 import { formatClockMinute } from '@recovery/core/format';
 import { Circle, Line, Path } from 'react-native-svg';
 import { ChartLabel } from '@/components/chart/chart-label';
 import { clockTicks } from '@/components/chart/clock-ticks';
-import { linearScale, linePath } from '@/components/chart/scale';
 import { type ColorRole, useColors } from '@/theme';
+import type { Plot } from './plot';
 
-/** Room for the level labels at the right. */
-export const LEVELS_WIDTH = 26;
-const AXIS_HEIGHT = 22;
-const TOP = 6;
 const HALF_A_TICK = 17;
-
-/** Where times and levels from 0 to 100 fall in a chart. */
-export function plotOf({ start, end }: Span, width: number, height: number) {
-  const right = width - LEVELS_WIDTH;
-  const bottom = height - AXIS_HEIGHT;
-  const x = linearScale([start, end], [0, right]);
-  const y = linearScale([0, 100], [bottom, TOP]);
-  const pathOf = (curve: readonly CurvePoint[]) =>
-    linePath(curve.map(({ time, level }) => [x(time), y(level)]));
-  return { start, end, width, height, top: TOP, right, bottom, x, y, pathOf };
-}
-
-export type Plot = ReturnType<typeof plotOf>;
 
 export function LevelGrid({ plot }: { plot: Plot }) {
   const colors = useColors();
