@@ -32,7 +32,6 @@ export { rescore, type RescoredChunk } from './scoring/rescore';
 export { scoreDays, type ScoredDays } from './scoring/score-days';
 export { packsForDays, type ScoreReader } from './scoring/score-reader';
 export { shownDay } from './scoring/shown-day';
-export { correctionLimits } from './sleep/corrections';
 export { CALIBRATING_LOAD_PER_POINT, LEAST_USUAL_LOAD, loadHistory } from './strain/strain';
 export {
   planTarget,

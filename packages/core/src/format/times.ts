@@ -1,7 +1,6 @@
 import type { Calendar } from '../time/calendar';
-import type { Span } from '../time/units';
+import { type Span, wrapClock } from '../time/units';
 
-const minutesPerDay = 24 * 60;
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** The size of a span of minutes: "7h 21m", "8h", "45m". */
@@ -14,7 +13,7 @@ export function formatDuration(minutes: number): string {
 
 /** "23:40" for minutes from local midnight, which may lie before it or on a later day. */
 export function formatClockMinute(minute: number): string {
-  const ofDay = ((Math.floor(minute) % minutesPerDay) + minutesPerDay) % minutesPerDay;
+  const ofDay = wrapClock(Math.floor(minute));
   return `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}`;
 }
 

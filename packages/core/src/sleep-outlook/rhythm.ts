@@ -1,8 +1,8 @@
 import { firstBy } from '../maths/compare';
 import { mean, round } from '../maths/numbers';
 import { bedtimeConsistency, unwrapClock } from '../sleep/consistency';
-import { MINUTES_PER_DAY } from '../time/units';
-import { type SleepDay, type UsualNight, wrapClock } from './usual-night';
+import { MINUTES_PER_DAY, wrapClock } from '../time/units';
+import type { SleepDay, UsualNight } from './usual-night';
 import { weekUpTo } from './week';
 
 /** Below this, bedtimes are spread over more than about half an hour. */

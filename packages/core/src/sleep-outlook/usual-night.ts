@@ -3,8 +3,8 @@ import { median, round } from '../maths/numbers';
 import type { DayDigest, NightDigest } from '../model/day-digest';
 import type { NightKind } from '../model/day-score';
 import { unwrapClock } from '../sleep/consistency';
-import { DEBT_NIGHTS } from '../sleep/debt';
-import { MINUTE, MINUTES_PER_DAY } from '../time/units';
+import { DEBT_NIGHTS, usualByKind } from '../sleep/debt';
+import { MINUTE, wrapClock } from '../time/units';
 
 /** The part of a day's digest that is about sleep. Lists of them run oldest first. */
 export type SleepDay = Pick<DayDigest, 'day' | 'date' | 'night' | 'napMin'>;
@@ -29,11 +29,10 @@ const ofKind = (nights: SleptNight[], kind: NightKind) =>
 /** Usual sleep of each kind, as scoring has it on that day. */
 export function usualSleep(days: readonly SleepDay[], day: number) {
   const nights = nightsUpTo(days, day);
-  const usualOf = (kind: NightKind) => {
+  return usualByKind((kind) => {
     const asleep = ofKind(nights, kind).map((night) => night.asleep);
-    return asleep.length > 0 ? round(median(asleep)) : null;
-  };
-  return { measured: usualOf('measured'), estimated: usualOf('estimated') };
+    return asleep.length > 0 ? median(asleep) : null;
+  });
 }
 
 /** The kind that coming nights are likely to be: the week's commoner, else the month's. */
@@ -42,9 +41,6 @@ function habitualKind(days: readonly SleepDay[], day: number): NightKind {
   const nights = week.length > 0 ? week : nightsUpTo(days, day);
   return ofKind(nights, 'estimated').length > nights.length / 2 ? 'estimated' : 'measured';
 }
-
-export const wrapClock = (minute: number): number =>
-  minute - MINUTES_PER_DAY * Math.floor(minute / MINUTES_PER_DAY);
 
 const medianClock = (minutes: number[]) => wrapClock(round(median(unwrapClock(minutes))));
 

@@ -1,15 +1,13 @@
 import type { DayBaselines } from '../baselines/day-baselines';
 import type { History } from '../baselines/history';
 import { defineSeries } from '../baselines/series';
-import { round } from '../maths/numbers';
 import type { NightDigest } from '../model/day-digest';
-import type { Night, NightKind } from '../model/day-score';
+import type { Night } from '../model/day-score';
 import type { ScoringDay } from '../scoring/scoring-day';
 import type { Calendar } from '../time/calendar';
-import { dateOfDay } from '../time/dates';
 import { bedtimeConsistency } from './consistency';
 import { sleeplessNight } from './corrections';
-import { DEBT_NIGHTS, debtNight, type SleptDay, totalDebt } from './debt';
+import { debtNight, totalDebt, usualByKind, weekEndingWith } from './debt';
 
 const SERIES = {
   measured: defineSeries('sleep', 0, { window: 'measured' }),
@@ -24,15 +22,6 @@ function digestNight(night: Night, calendar: Calendar): NightDigest {
   return { kind, asleep, staged, deep, rem, light, awake, window };
 }
 
-function weekEndingWith(today: SleptDay, day: number, history: History): SleptDay[] {
-  const week: SleptDay[] = [];
-  for (let earlier = day - DEBT_NIGHTS + 1; earlier < day; earlier++) {
-    week.push(history.digest(earlier) ?? { date: dateOfDay(earlier), night: null, napMin: 0 });
-  }
-  week.push(today);
-  return week;
-}
-
 /** The night, how it compares with the usual, and the week's debt and consistency. */
 export function scoreSleep(today: ScoringDay, baselines: DayBaselines, history: History) {
   const slept = today.sleep.night;
@@ -43,15 +32,12 @@ export function scoreSleep(today: ScoringDay, baselines: DayBaselines, history: 
   const commoner = estimatedNights > measuredNights ? 'estimated' : 'measured';
   const night = today.correction?.kind === 'awake' ? sleeplessNight(commoner, today.start) : slept;
 
-  const usualOf = (kind: NightKind) => {
-    const usual = baselines.usual(SERIES[kind]);
-    return usual === null ? null : round(usual);
-  };
-  const usual = { measured: usualOf('measured'), estimated: usualOf('estimated') };
+  const usual = usualByKind((kind) => baselines.usual(SERIES[kind]));
 
   const napMin = today.sleep.naps.reduce((total, nap) => total + nap.asleep, 0);
   const digest = night && digestNight(night, today.timeline.calendar);
-  const week = weekEndingWith({ date: today.date, night: digest, napMin }, today.day, history);
+  const own = { date: today.date, night: digest, napMin };
+  const week = weekEndingWith(today.day, (day) => (day === today.day ? own : history.digest(day)));
   const debtNights = week.map((day) => debtNight(day, usual));
   const bedClocks: number[] = [];
   for (const day of week) if (day.night?.window) bedClocks.push(day.night.window.bedClock);

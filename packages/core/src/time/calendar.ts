@@ -1,5 +1,5 @@
 import { firstWhere } from '../maths/search';
-import { DAY, HOUR, MINUTE, minuteOf, MINUTES_PER_DAY, type Span, utcDayOf } from './units';
+import { DAY, HOUR, MINUTE, minuteOf, type Span, utcDayOf, wrapClock } from './units';
 
 /** From this instant the member's clock is `offset` minutes ahead of UTC. */
 export interface OffsetChange {
@@ -24,8 +24,7 @@ export class Calendar {
 
   /** Minutes since midnight on the member's clock. */
   clockMinute(instant: number): number {
-    const local = minuteOf(instant) + this.offsetAt(instant);
-    return local - Math.floor(local / MINUTES_PER_DAY) * MINUTES_PER_DAY;
+    return wrapClock(minuteOf(instant) + this.offsetAt(instant));
   }
 
   /** The first instant whose local date is this day or later. */

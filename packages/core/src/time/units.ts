@@ -18,3 +18,7 @@ export const minuteOf = (instant: number): number => Math.floor(instant / MINUTE
 export const nearestMinute = (instant: number): number => minuteOf(instant + MINUTE / 2);
 
 export const utcDayOf = (instant: number): number => Math.floor(instant / DAY);
+
+/** Minutes since midnight, for a minute that may lie on an earlier or a later day. */
+export const wrapClock = (minute: number): number =>
+  minute - MINUTES_PER_DAY * Math.floor(minute / MINUTES_PER_DAY);
