@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { App } from './support/app';
-import { button, join, startTrial } from './support/gates';
+import { join, startTrial } from './support/gates';
+import { button, tab } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';
@@ -9,7 +10,6 @@ const box = (page: Page) => page.getByLabel('Your question');
 const send = (page: Page) => button(page, /^Send$/);
 const answers = (page: Page) => page.getByTestId('answer');
 const questions = (page: Page) => page.getByTestId('question');
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function ask(page: Page, question: string) {
   await box(page).fill(question);
@@ -26,12 +26,12 @@ async function startChat(app: App) {
 }
 
 async function switchSharingOff(page: Page) {
-  await openTab(page, 'Today');
+  await tab(page, 'Today').click();
   await button(page, 'Settings').click();
   await page.getByRole('switch', { name: 'AI sharing' }).click();
   await expect(page.getByRole('switch', { name: 'AI sharing' })).not.toBeChecked();
   await button(page, 'Back').click();
-  await openTab(page, 'Ask');
+  await tab(page, 'Ask').click();
 }
 
 test('Acceptance 7: with AI sharing off, a question brings the consent card and no request', async ({
@@ -64,7 +64,7 @@ test('a member asks, reads the numbers used and clears the chat, on the real ser
   await page.goto(realServer.url);
   await join(page, { sample: true });
   await startTrial(page);
-  await openTab(page, 'Ask');
+  await tab(page, 'Ask').click();
   await button(page, 'What is behind my recovery?').click();
   await button(page, 'Allow').click();
   await expect(answers(page)).toContainText(/Your recovery \w+ (is|was) \d+/);

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { button } from './support/gates';
 import { chooseFile, expectImported, fileOf } from './support/import-health';
+import { button } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { failAtNextLaunch } from './support/sqlite-worker';
 import { fileWith, member, storedDay } from './support/stored-day';

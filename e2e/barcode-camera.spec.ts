@@ -1,6 +1,5 @@
 import { testWithCameraOn } from './support/fake-camera';
-import { button } from './support/gates';
-import { field } from './support/log';
+import { button, field } from './support/locators';
 import { expect } from './support/test';
 
 const test = testWithCameraOn('3017620422003');

@@ -1,5 +1,5 @@
-import { button } from './support/gates';
-import { confirmDeletion, field, fill, openPage } from './support/log';
+import { button, field } from './support/locators';
+import { confirmDeletion, fill, openPage } from './support/log';
 import { expectAccessible, screenshots } from './support/looks';
 import { expect, test } from './support/test';
 

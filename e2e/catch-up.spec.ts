@@ -1,5 +1,5 @@
-import { heading } from './support/gates';
 import { chooseFile, expectImported, fileOf } from './support/import-health';
+import { heading } from './support/locators';
 import { screenshots } from './support/looks';
 import { member, now, storedDay, zone } from './support/stored-day';
 import { expect, test } from './support/test';

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, expectWelcome, heading, join, startTrial } from './support/gates';
+import { expectWelcome, join, startTrial } from './support/gates';
+import { button, heading } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { expect, test } from './support/test';
 

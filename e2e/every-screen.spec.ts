@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { button, enterBirthYear, heading, submitCredentials } from './support/gates';
-import { field, fill, openPage } from './support/log';
+import { enterBirthYear, submitCredentials } from './support/gates';
+import { button, field, heading, tab } from './support/locators';
+import { fill, openPage } from './support/log';
 import { expectAccessible } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';
@@ -9,7 +10,6 @@ import { expectUsable } from './support/usability';
 test.use({ contextOptions: { reducedMotion: 'reduce' }, viewport: { width: 360, height: 740 } });
 
 const press = (page: Page, name: string | RegExp) => button(page, name).first().click();
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** Checks the screen once it shows `text`. For a screen whose own spec runs axe on it. */
 async function visit(page: Page, name: string, text: string | RegExp) {
@@ -68,11 +68,11 @@ test('Training, Trends and Ask are usable by everyone', async ({ app, page }) =>
   await press(page, /Yoga/);
   await visitWithAxe(page, 'workout', 'Heart-rate zones');
   await press(page, 'Back');
-  await openTab(page, 'Trends');
+  await tab(page, 'Trends').click();
   await page.getByRole('radio', { name: 'Sleep' }).click();
   await visitWithAxe(page, 'trends', 'Average sleep');
 
-  await openTab(page, 'Ask');
+  await tab(page, 'Ask').click();
   await press(page, 'How did I sleep?');
   await visit(page, 'ask-consent', 'Not now');
   await press(page, 'Allow');

@@ -1,13 +1,12 @@
 import {
-  button,
   enterBirthYear,
   expectWelcome,
-  heading,
   join,
   startTrial,
   submitCredentials,
 } from './support/gates';
 import { chooseFile, expectImported, fileOf } from './support/import-health';
+import { button, heading } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';

@@ -1,8 +1,10 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DAY } from '@recovery/core';
 import { generateExport } from '../packages/imports/test/generated-export';
 import { chooseFile, expectImported, fileOf } from './support/import-health';
+import { button } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { expect, test } from './support/test';
 
@@ -31,7 +33,7 @@ async function storedToday(page) {
 
 test('an export is read on the device, summed up and kept', async ({ app, page }) => {
   await app.start({ now, path: '/import' });
-  await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+  await expect(button(page, 'Choose a file')).toBeVisible();
   await expectAccessible(page);
   await screenshots(page, 'import');
   const uploads: string[] = [];
@@ -50,7 +52,7 @@ test('an export is read on the device, summed up and kept', async ({ app, page }
   await expectAccessible(page);
   await screenshots(page, 'import-summary', { height: 1700 });
 
-  await page.getByRole('button', { name: 'See your scores' }).click();
+  await button(page, 'See your scores').click();
   await app.expectToday();
   expect(await storedToday(page)).not.toContain('Calibrating');
 });
@@ -59,7 +61,7 @@ test('a newer export adds its days, and importing either again changes nothing',
   app,
   page,
 }) => {
-  const older = await exportOf(10, now - 3 * 86_400_000);
+  const older = await exportOf(10, now - 3 * DAY);
   await app.start({ now, health: older.zip });
   const before = await storedToday(page);
   const importAgain = async (file) => {
@@ -76,7 +78,7 @@ test('a newer export adds its days, and importing either again changes nothing',
 
 test('a cancelled or killed import leaves the earlier data whole', async ({ app, page }) => {
   test.slow();
-  const large = await exportOf(150, now + 86_400_000);
+  const large = await exportOf(150, now + DAY);
   await app.start({ now, health: small.zip });
   const before = await storedToday(page);
   const underWay = async () => {
@@ -86,7 +88,7 @@ test('a cancelled or killed import leaves the earlier data whole', async ({ app,
 
   await page.goto('/import');
   await underWay();
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await button(page, 'Cancel').click();
   await expect(page.getByText('Import cancelled')).toBeVisible();
   await underWay();
   expect(await storedToday(page)).toBe(before);

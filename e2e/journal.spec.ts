@@ -1,5 +1,5 @@
-import { button } from './support/gates';
-import { confirmDeletion, field, openPage } from './support/log';
+import { button, field } from './support/locators';
+import { confirmDeletion, openPage } from './support/log';
 import { expectAccessible, screenshots } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';

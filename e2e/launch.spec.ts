@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { button } from './support/gates';
+import { button } from './support/locators';
 import { members } from './support/members';
 import { expect, test } from './support/test';
 

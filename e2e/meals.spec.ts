@@ -1,5 +1,5 @@
-import { button, heading } from './support/gates';
-import { confirmDeletion, field, fill, typeBarcode } from './support/log';
+import { button, field, heading } from './support/locators';
+import { confirmDeletion, fill, typeBarcode } from './support/log';
 import { expectAccessible, screenshots } from './support/looks';
 import { expect, test } from './support/test';
 

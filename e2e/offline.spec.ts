@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { heading } from './support/gates';
+import { heading } from './support/locators';
 import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });

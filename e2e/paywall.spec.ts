@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, heading, join, signOut, startTrial } from './support/gates';
+import { join, signOut, startTrial } from './support/gates';
+import { button, heading } from './support/locators';
 import { screenshots } from './support/looks';
 import { expect, test } from './support/test';
 

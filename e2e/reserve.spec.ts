@@ -1,3 +1,4 @@
+import { button } from './support/locators';
 import { screenshots } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';
@@ -41,7 +42,7 @@ for (const name of [
       return;
     }
     const opened = await number(page.getByTestId('statement-open').getByTestId('line-level'));
-    await page.getByRole('button', { name: 'Previous day' }).click();
+    await button(page, 'Previous day').click();
     await expect(page.getByText('Closed at')).toBeVisible();
     await expectReconciled(page);
     expect(await number(page.getByTestId('reserve-figure'))).toBe(opened);
@@ -50,7 +51,7 @@ for (const name of [
 
 test('a run of small drains opens, and its rows lead to their hour', async ({ app, page }) => {
   await app.start({ ...members.ordinary(), path: '/reserve' });
-  const run = page.getByRole('button', { name: /^Ordinary hours/ }).first();
+  const run = button(page, /^Ordinary hours/).first();
   await run.click();
   const details = page.getByTestId('statement-detail');
   expect(total(await numbers(details.getByTestId('line-delta')))).toBe(
@@ -62,13 +63,13 @@ test('a run of small drains opens, and its rows lead to their hour', async ({ ap
   await hour.click();
   await expect(page.getByText(`${clock} · stress ${stress}`)).toBeVisible();
   await page.goBack();
-  await page.getByRole('button', { name: /^Sleep \d/ }).click();
+  await button(page, /^Sleep \d/).click();
   await expect(page.getByRole('heading', { name: 'Sleep', level: 1 })).toBeVisible();
 });
 
 test('hours without heart rate are marked as estimated', async ({ app, page }) => {
   await app.start({ ...members.phoneOnly(), path: '/reserve' });
-  await expect(page.getByRole('button', { name: /^Ordinary hours/ })).toContainText('Estimated');
+  await expect(button(page, /^Ordinary hours/)).toContainText('Estimated');
 });
 
 test('the curve scrubs by pointer and keyboard', async ({ app, page }) => {
@@ -120,7 +121,7 @@ test('a previewed workout is what scoring gives once it is recorded', async ({ a
   const member = members.ordinary();
   await app.start({ ...member, path: '/reserve' });
   await page.getByRole('radio', { name: 'Z3' }).click();
-  await page.getByRole('button', { name: 'Five minutes more' }).click();
+  await button(page, 'Five minutes more').click();
   await expect(page.getByTestId('plan-length')).toHaveText('50m');
   const [bedtime] = (await page.getByTestId('reserve-ahead').textContent()).match(/\d\d:\d\d/);
   const reserve = await number(page.getByTestId('preview-reserve'));
@@ -149,7 +150,7 @@ test('a previewed workout is what scoring gives once it is recorded', async ({ a
 
 test('"How it\'s scored" works through the day\'s own numbers', async ({ app, page }) => {
   await app.start({ ...members.ordinary(), path: '/reserve' });
-  await page.getByRole('button', { name: "How it's scored" }).click();
+  await button(page, "How it's scored").click();
   await expect(
     page.getByText(/^A load of \d+ against \d+ on (your average|a standard) day/),
   ).toBeVisible();
@@ -158,7 +159,7 @@ test('"How it\'s scored" works through the day\'s own numbers', async ({ app, pa
 test('without data the screen says how to get some', async ({ app, page }) => {
   await app.start({ path: '/reserve' });
   await expect(page.getByRole('heading', { name: 'Reserve', level: 1 })).toBeVisible();
-  await expect(page.getByRole('button', { name: /export|Grant access/ }).first()).toBeVisible();
+  await expect(button(page, /export|Grant access/).first()).toBeVisible();
   await expect(page.getByTestId('reserve-figure')).toHaveCount(0);
 });
 

@@ -1,20 +1,20 @@
 import { importHealth } from './support/import-health';
+import { button, card } from './support/locators';
 import { screenshots } from './support/looks';
 import { members } from './support/members';
 import { at, run, steadyMember } from './support/steady-member';
 import { expect, test } from './support/test';
 
-const input = (page, name) => page.getByRole('group', { name, exact: true });
 const shown = (page, id) => page.getByTestId(id).filter({ visible: true });
 const sheet = (page) => page.getByRole('dialog', { name: "How it's scored" });
-const openSheet = (page) => page.getByRole('button', { name: "How it's scored" }).click();
+const openSheet = (page) => button(page, "How it's scored").click();
 
 async function expectInput(page, name, [today, usual, deviation], arrow?) {
-  const card = input(page, name);
-  await expect(card.getByTestId('today')).toHaveText(today);
-  await expect(card.getByTestId('usual')).toHaveText(usual);
-  await expect(card.getByTestId('deviation')).toHaveText(deviation);
-  if (arrow) await expect(card.getByRole('img', { name: arrow, exact: true })).toBeVisible();
+  const input = card(page, name);
+  await expect(input.getByTestId('today')).toHaveText(today);
+  await expect(input.getByTestId('usual')).toHaveText(usual);
+  await expect(input.getByTestId('deviation')).toHaveText(deviation);
+  if (arrow) await expect(input.getByRole('img', { name: arrow, exact: true })).toBeVisible();
 }
 
 async function expectPartsToAddUp(page) {
@@ -34,9 +34,9 @@ test('Acceptance 4: each input lists today, usual and deviation, and "How it\'s 
   await expectInput(page, 'Resting heart rate', ['52 bpm', '55 bpm', '−3'], 'Down');
   await expectInput(page, 'Sleep', ['7h 30m', '7h 30m', '0m']);
   await expectInput(page, 'Recent load', ['44', '72', '−28'], 'Down');
-  await expect(input(page, 'HRV')).toContainText('Watch · SDNN · overnight');
+  await expect(card(page, 'HRV')).toContainText('Watch · SDNN · overnight');
   await expect(
-    input(page, 'HRV').getByRole('img', { name: /30-day range of 46 ms to 62 ms/ }),
+    card(page, 'HRV').getByRole('img', { name: /30-day range of 46 ms to 62 ms/ }),
   ).toBeVisible();
   await expectPartsToAddUp(page);
 
@@ -61,9 +61,9 @@ test('the parts add up when the score is held at 100, and a floor is named', asy
   await app.start({ ...member, path: '/score/recovery' });
   await expect(page.getByText('Held at 100')).toBeVisible();
   await expectPartsToAddUp(page);
-  await expect(input(page, 'Resting heart rate')).toContainText('a floor of 1 bpm');
+  await expect(card(page, 'Resting heart rate')).toContainText('a floor of 1 bpm');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await button(page, 'Back').click();
   await expect(shown(page, 'recovery-card')).toContainText('100');
 });
 
@@ -72,8 +72,8 @@ test('a missing input needs a watch, or is not shared by the watch that is there
   page,
 }) => {
   await app.start({ ...members.phoneOnly(), path: '/score/recovery' });
-  await expect(input(page, 'HRV')).toContainText('Needs a watch');
-  await expect(input(page, 'Sleep')).toContainText('estimated from time in bed');
+  await expect(card(page, 'HRV')).toContainText('Needs a watch');
+  await expect(card(page, 'Sleep')).toContainText('estimated from time in bed');
   await expectPartsToAddUp(page);
   await screenshots(page, 'recovery-phone-only', { height: 1400 });
 
@@ -83,7 +83,7 @@ test('a missing input needs a watch, or is not shared by the watch that is there
     samples: health.samples.filter(({ type }) => type !== 'hrv'),
   });
   await page.goto('/score/recovery');
-  await expect(input(page, 'HRV')).toContainText('Not shared by your watch');
+  await expect(card(page, 'HRV')).toContainText('Not shared by your watch');
 });
 
 test('a score that changes after it was seen says from what, to what and why', async ({
@@ -113,16 +113,16 @@ test('strain places the load among earlier days and splits it', async ({ app, pa
   await expect(shown(page, 'strain-score')).toHaveText('66');
   await expect(page.getByText('Harder than 19 of your last 29 recorded days')).toBeVisible();
   await expectInput(page, 'Load', ['80', '70', '+10'], 'Up');
-  await expect(input(page, 'Load')).toContainText('Workouts 80');
-  await expect(input(page, 'Load')).toContainText('Activity 0');
+  await expect(card(page, 'Load')).toContainText('Workouts 80');
+  await expect(card(page, 'Load')).toContainText('Activity 0');
   await screenshots(page, 'strain', { height: 1400 });
 
-  await page.getByRole('button', { name: 'Previous day' }).click();
+  await button(page, 'Previous day').click();
   await expectInput(page, 'Load', ['42', '71', '−29'], 'Down');
   await openSheet(page);
   await expect(sheet(page)).toContainText('Workouts 42 + activity 0 = 42');
   await page.keyboard.press('Escape');
-  await page.getByRole('button', { name: /^Running/ }).click();
+  await button(page, /^Running/).click();
   await expect(page).toHaveURL(/\/workout\/.+date=2026-03-17/);
 });
 
@@ -156,7 +156,7 @@ test('a detail without data, or of no known score, says so', async ({ app, page 
   await app.start({ path: '/score/strain' });
   await expect(page.getByText('Nothing recorded')).toBeVisible();
   await page.goto('/score/constructor');
-  await page.getByRole('button', { name: 'Go to Today' }).click();
+  await button(page, 'Go to Today').click();
   await app.expectToday();
 });
 
@@ -167,8 +167,8 @@ test('without any data, each screen about a day offers a way to get some', async
   await app.start();
   for (const path of ['/score/recovery', '/sleep', '/reserve', '/vitals']) {
     await page.goto(path);
-    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Try sample data' })).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Previous day' })).toHaveCount(0);
+    await expect(button(page, 'Back')).toBeVisible();
+    await expect(button(page, 'Try sample data')).toBeVisible();
+    await expect(button(page, 'Previous day')).toHaveCount(0);
   }
 });

@@ -1,4 +1,5 @@
-import { button, expectWelcome, heading, signOut } from './support/gates';
+import { expectWelcome, signOut } from './support/gates';
+import { button, heading } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { expect, test } from './support/test';
 

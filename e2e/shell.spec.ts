@@ -1,9 +1,8 @@
+import { button, tab } from './support/locators';
 import { expectAccessible } from './support/looks';
 import { members } from './support/members';
 import { steadyMember } from './support/steady-member';
 import { expect, test } from './support/test';
-
-const tab = (page, name) => page.getByRole('tab', { name });
 
 test('the five tabs work by keyboard, as a bar on a phone and a rail on a wide window', async ({
   app,
@@ -25,7 +24,7 @@ test('the five tabs work by keyboard, as a bar on a phone and a rail on a wide w
 
 test('a sheet keeps the keyboard inside it and gives it back', async ({ app, page }) => {
   await app.start({ ...steadyMember(5), path: '/score/recovery' });
-  const opener = page.getByRole('button', { name: "How it's scored" });
+  const opener = button(page, "How it's scored");
   await opener.press('Enter');
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByRole('button', { name: 'Close' })).toBeInViewport();
@@ -42,12 +41,12 @@ test.describe('by touch', () => {
 
   test('a tap outside a sheet closes it and presses nothing beneath', async ({ app, page }) => {
     await app.start({ ...steadyMember(5), path: '/score/recovery' });
-    await page.getByRole('button', { name: "How it's scored" }).tap();
-    await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport();
+    await button(page, "How it's scored").tap();
+    await expect(button(page, 'Close')).toBeInViewport();
     const overBackArrow = [26, 36] as const;
     await page.touchscreen.tap(...overBackArrow);
     await expect(page.getByRole('dialog')).toHaveCount(0);
-    await page.getByRole('button', { name: 'Previous day' }).tap();
+    await button(page, 'Previous day').tap();
     await expect(page).toHaveURL('/score/recovery?date=2026-03-17');
   });
 
@@ -68,7 +67,7 @@ test('a screen that cannot be fetched leaves a way back', async ({ app, page, fa
   faults.length = 0;
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await button(page, 'Try again').click();
   await page.getByTestId('recovery-card').click();
   await expect(page.getByTestId('recovery-total')).toBeVisible();
 });

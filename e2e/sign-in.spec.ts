@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  button,
-  enterBirthYear,
-  heading,
-  join,
-  signOut,
-  startTrial,
-  submitCredentials,
-} from './support/gates';
+import { enterBirthYear, join, signOut, startTrial, submitCredentials } from './support/gates';
+import { button, heading } from './support/locators';
 import { screenshots } from './support/looks';
 import { expect, test } from './support/test';
 

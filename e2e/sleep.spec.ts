@@ -1,4 +1,5 @@
 import { DAY } from '@recovery/core';
+import { button } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { members } from './support/members';
 import {
@@ -57,7 +58,7 @@ test('an ordinary night is set against usual, and its figures add up', async ({ 
   }
   await expect(page.locator('canvas')).toHaveCount(0);
 
-  await page.getByRole('button', { name: "How it's scored" }).click();
+  await button(page, "How it's scored").click();
   const short = score.debtNights.map(({ shortfall }) => shortfall).filter(Boolean);
   await expect(
     page.getByText(`${short.map(duration).join(' + ')} = ${duration(score.sleepDebtMin)}`),
@@ -89,7 +90,7 @@ test.describe('on a touch screen', () => {
     const readout = page.getByTestId('night-readout');
     await page.getByRole('slider', { name: 'Time in the night' }).tap();
     await expect(readout).toContainText(/02:\d\d · \w+ · \d+ bpm/);
-    await page.getByRole('button', { name: 'Previous day' }).tap();
+    await button(page, 'Previous day').tap();
     await expect(readout).toContainText('in bed');
   });
 });
@@ -97,12 +98,12 @@ test.describe('on a touch screen', () => {
 test('an earlier night is one step away, with its naps apart', async ({ app, page }) => {
   const { score } = await open(app, 'ordinary');
   const [monday, tuesday] = score.debtNights.slice(4).map(({ asleep }) => duration(asleep));
-  await page.getByRole('button', { name: 'Previous day' }).click();
+  await button(page, 'Previous day').click();
   await expect(page.getByTestId('time-asleep')).toHaveText(tuesday);
   await expect(page.getByTestId('outlook')).toBeHidden();
   await page.getByRole('button', { name: /^Debt/i }).click();
   await expect(page.getByTestId('debt-total')).toBeInViewport();
-  await page.getByRole('button', { name: /^Mon 14 Asleep/ }).click();
+  await button(page, /^Mon 14 Asleep/).click();
   await expect(page.getByTestId('time-asleep')).toHaveText(monday);
   await expect(page.getByTestId('time-asleep')).toBeInViewport();
   await expect(page.getByTestId('naps')).toContainText(/14:00 to 14:25.*25m/);
@@ -131,7 +132,7 @@ test('after midnight it stays on the last night and says what still fits', async
   page,
 }) => {
   await app.start({ ...members.ordinary(), now: '2026-12-17T01:00:00Z', path: '/sleep' });
-  await expect(page.getByRole('button', { name: /^Yesterday/ })).toBeVisible();
+  await expect(button(page, /^Yesterday/)).toBeVisible();
   await expect(page.getByTestId('next-bedtime')).toContainText(/now gives about 5h/);
 });
 
@@ -161,7 +162,7 @@ test('after a flight, consistency is also given without that night', async ({ ap
   const { member } = await open(app, 'travel');
   const without = lastScore(member, { '2026-12-31': { kind: 'ignore' } }).bedtimeConsistency;
   await expect(page.getByTestId('odd-night')).toContainText(`${without} without Thursday`);
-  await page.getByRole('button', { name: /^Mon 28/ }).click();
+  await button(page, /^Mon 28/).click();
   // New York's clock, although the device is in London.
   await expect(page.getByTestId('wake')).toHaveText(/^0[67]:/);
 });
@@ -202,7 +203,7 @@ test('with no data it says how to get some', async ({ app, page }) => {
   await app.start({ path: '/sleep?date=nonsense' });
   await expect(page.getByRole('main').getByText('No health data yet')).toBeVisible();
   await screenshots(page, 'sleep-noData');
-  await page.getByRole('button', { name: 'Try sample data' }).click();
+  await button(page, 'Try sample data').click();
   await expect(page.getByTestId('time-asleep')).toBeVisible();
   await expect(page.getByRole('main').getByText('Sample data', { exact: true })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { button, heading } from './support/gates';
 import { chooseFile, expectImported, importHealth } from './support/import-health';
+import { button, heading } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { signedInStorage } from './support/signed-in-storage';
 import { freezeAt } from './support/sqlite-worker';

@@ -1,5 +1,6 @@
 import { join, startTrial } from './support/gates';
 import { importHealth } from './support/import-health';
+import { button, tab } from './support/locators';
 import { expectAccessible, screenshots } from './support/looks';
 import { members } from './support/members';
 import { at, run, steadyMember } from './support/steady-member';
@@ -45,8 +46,8 @@ test('Acceptance 5: without health access, Today is empty with a Grant access ba
   await expect(page.getByText('No health data yet')).toBeVisible();
   await expect(page.getByTestId('recovery-card')).toHaveCount(0);
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Grant access' }).click();
-  await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+  await button(page, 'Grant access').click();
+  await expect(button(page, 'Choose a file')).toBeVisible();
 });
 
 test('a low recovery lowers the target and says why', async ({ app, page }) => {
@@ -79,9 +80,9 @@ test('the first screenful says how the member is and what to do, and every block
   for (const [name, path] of Object.entries(paths)) {
     await page.getByRole('button', { name: new RegExp(`^${name}`, 'i') }).click();
     await expect(page).toHaveURL(`/${path}?date=2026-12-16`);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await button(page, 'Back').click();
   }
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await button(page, 'Settings').click();
   await expect(page).toHaveURL('/settings');
 });
 
@@ -144,22 +145,22 @@ test('any earlier day is a step or a calendar away, and survives a reload', asyn
   page,
 }) => {
   await app.start(steadyMember(30));
-  await expect(page.getByRole('button', { name: 'Next day' })).toBeDisabled();
-  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(button(page, 'Next day')).toBeDisabled();
+  await button(page, 'Previous day').click();
   await expect(title(page)).toHaveText('Yesterday');
   await expect(page.getByTestId('sleep-duration')).toHaveText('7h 50m');
   await expect(page.getByTestId('strain-card')).toContainText('Running 21m');
 
-  await page.getByRole('button', { name: 'choose a day' }).click();
-  await page.getByRole('button', { name: 'Previous month' }).click();
-  await expect(page.getByRole('button', { name: 'Monday 16 February 2026' })).toBeDisabled();
-  await page.getByRole('button', { name: 'Tuesday 17 February 2026' }).click();
+  await button(page, 'choose a day').click();
+  await button(page, 'Previous month').click();
+  await expect(button(page, 'Monday 16 February 2026')).toBeDisabled();
+  await button(page, 'Tuesday 17 February 2026').click();
   await page.reload();
   await expect(title(page)).toHaveText('17 Feb');
   await expect(page.getByText('Calibrating 1/14')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+  await expect(button(page, 'Previous day')).toBeDisabled();
 
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await tab(page, 'Today').click();
   await expect(title(page)).toHaveText('Today');
   for (const date of ['2026-02-30', 'soon', '2031-01-01']) {
     await page.goto(`/?date=${date}`);
@@ -173,7 +174,7 @@ test('an old export opens on its last day and says so', async ({ app, page }) =>
   await expect(title(page)).toHaveText('18 Mar');
   await expect(page.getByText('Your data ends on Wednesday 18 March 2026')).toBeVisible();
   await expect(page.getByTestId('sleep-duration')).toHaveText('7h 30m');
-  await expect(page.getByRole('button', { name: 'Next day' })).toBeDisabled();
+  await expect(button(page, 'Next day')).toBeDisabled();
 });
 
 test('without a watch, Today scores from sleep and says what is missing', async ({ app, page }) => {
@@ -189,12 +190,12 @@ test('without a watch, Today scores from sleep and says what is missing', async 
 
 test('sample data is labelled, and gone in one tap', async ({ app, page }) => {
   await app.start();
-  await page.getByRole('button', { name: 'Try sample data' }).click();
+  await button(page, 'Try sample data').click();
   await expect(page.getByText('Sample data, not yours')).toBeVisible();
   await page.getByTestId('recovery-card').click();
   await expect(page.getByText('Sample data', { exact: true })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Remove' }).click();
+  await button(page, 'Back').click();
+  await button(page, 'Remove').click();
   await expect(page.getByText('No health data yet')).toBeVisible();
   await expect(page.getByTestId('recovery-card')).toHaveCount(0);
 });

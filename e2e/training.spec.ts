@@ -1,3 +1,4 @@
+import { button } from './support/locators';
 import { screenshots } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';
@@ -24,18 +25,18 @@ test('the calendar leads to a day, and the day to its workout', async ({ app, pa
     '28 Dec – 3 Jan110 min · 2 sessions',
     '4 Jan – 10 Jan75 min · 2 sessions',
   ]);
-  await page.getByRole('button', { name: 'Monday 4 January: endurance and strength' }).click();
+  await button(page, 'Monday 4 January: endurance and strength').click();
   await screenshots(page, 'training-two');
 
-  await page.getByRole('button', { name: /Running/ }).click();
+  await button(page, /Running/).click();
   await expect(page.getByTestId('workout-duration')).toHaveText('45m');
   await expect(page.getByTestId('strain-added')).toHaveText('+30');
   await expect(page.getByTestId('zone-row').nth(1)).toContainText('45 min');
   await expect(page.getByText('45m without heart rate is estimated as zone 2')).toBeVisible();
 
   await page.goBack();
-  await page.getByRole('button', { name: 'Previous month' }).click();
-  await expect(page.getByRole('button', { name: 'Wednesday 30 December: mobility' })).toBeVisible();
+  await button(page, 'Previous month').click();
+  await expect(button(page, 'Wednesday 30 December: mobility')).toBeVisible();
 });
 
 test('a workout with heart rate is split into zones', async ({ app, page }) => {
@@ -45,7 +46,7 @@ test('a workout with heart rate is split into zones', async ({ app, page }) => {
     .last()
     .click();
   await screenshots(page, 'training', { height: 1100 });
-  await page.getByRole('button', { name: /load \d+/ }).click();
+  await button(page, /load \d+/).click();
   await expect(page.getByRole('img', { name: /[1-9]\d* minutes in zone 3/ })).toBeVisible();
   await screenshots(page, 'workout');
 });

@@ -1,3 +1,5 @@
+import { DAY } from '@recovery/core';
+import { button } from './support/locators';
 import { screenshots } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';
@@ -6,7 +8,7 @@ const toNumber = (text) => Number(text.replace(/,/g, ''));
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function listedValues(page) {
-  await page.getByRole('button', { name: 'Day by day' }).click();
+  await button(page, 'Day by day').click();
   const rows = await page.getByTestId('trend-day').allInnerTexts();
   return rows.map((row) => row.split('\n').at(-1));
 }
@@ -14,7 +16,7 @@ async function listedValues(page) {
 /** Phone and watch count the same walk, and the watch counts more of it. */
 function walker() {
   const samples = Array.from({ length: 40 }, (_, back) => {
-    const start = new Date(Date.parse('2027-01-06T08:00:00Z') - back * 86_400_000).toISOString();
+    const start = new Date(Date.parse('2027-01-06T08:00:00Z') - back * DAY).toISOString();
     return [
       { type: 'steps', value: 4000 + back * 100, unit: 'count', start, source: 'Watch' },
       { type: 'steps', value: 3000, unit: 'count', start, source: 'Phone' },

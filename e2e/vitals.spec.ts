@@ -1,3 +1,4 @@
+import { button, card } from './support/locators';
 import { screenshots } from './support/looks';
 import { members } from './support/members';
 import { expect, test } from './support/test';
@@ -9,7 +10,6 @@ const titles = [
   'Blood oxygen',
   'Daytime heart rate',
 ];
-const card = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function expectEach(page, text) {
   for (const title of titles) await expect(card(page, title)).toContainText(text);
@@ -17,14 +17,14 @@ async function expectEach(page, text) {
 
 test('each vital is marked against its usual', async ({ app, page }) => {
   await app.start(members.ordinary());
-  await page.getByRole('button', { name: /Vitals/ }).click();
+  await button(page, /Vitals/).click();
   await expectEach(page, /^[A-Za-z ]+(Usual|Above usual|Below usual)Today\d/);
   await screenshots(page, 'vitals', { height: 1700 });
 });
 
 test('on the first day nothing is called usual', async ({ app, page }) => {
   await app.start(members.firstDay());
-  await page.getByRole('button', { name: 'Vitals Learning your usual' }).click();
+  await button(page, 'Vitals Learning your usual').click();
   await expectEach(page, /Calibrating 1\/14Today[^A-Z]+[A-Z].*Your usual starts with this reading/);
   await expect(page.getByTestId('deviation')).toHaveCount(0);
 });

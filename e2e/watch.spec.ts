@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sampleHealthFile } from '@recovery/imports/sample';
 import type { App } from './support/app';
+import { button, tab } from './support/locators';
 import { pairWatch } from './support/simulated-watch';
 import { expect, test } from './support/test';
 
@@ -43,12 +44,12 @@ test('Acceptance 8: a watch workout is on its day with zone minutes and strain a
   page,
 }) => {
   const watch = await startPaired(app);
-  await page.getByRole('tab', { name: 'Training' }).click();
+  await tab(page, 'Training').click();
   await recordRun(app, watch);
 
-  await page.getByRole('button', { name: 'Wednesday 6 January: endurance' }).click();
-  await expect(page.getByRole('button', { name: /: endurance/ })).toHaveCount(1);
-  await page.getByRole('button', { name: /Running/ }).click();
+  await button(page, 'Wednesday 6 January: endurance').click();
+  await expect(button(page, /: endurance/)).toHaveCount(1);
+  await button(page, /Running/).click();
   await expect(page.getByTestId('workout-duration')).toHaveText('40m');
   await expect(page.getByTestId('zone-row')).toHaveText(
     [0, 10, 20, 10, 0].map((minutes) => new RegExp(`(?<!\\d)${minutes} min`)),
@@ -94,12 +95,12 @@ const endings: Record<string, (app: App) => Promise<void>> = {
   },
   async 'sign-out'({ page }) {
     await page.goto('/settings');
-    await page.getByRole('button', { name: 'Sign out' }).click();
+    await button(page, 'Sign out').click();
     await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   },
   async deletion({ page }) {
     await page.goto('/settings');
-    await page.getByRole('button', { name: 'Delete account' }).click();
+    await button(page, 'Delete account').click();
     await page.getByRole('dialog').getByRole('textbox').fill('DELETE');
     await page
       .getByRole('dialog')

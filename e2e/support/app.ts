@@ -1,5 +1,6 @@
 import type { StandIn } from '@recovery/api/stand-in';
 import { expect, type CDPSession, type Page } from '@playwright/test';
+import { DAY } from '@recovery/core';
 import { importHealth, type Health } from './import-health';
 import { signedInStorage } from './signed-in-storage';
 
@@ -35,7 +36,7 @@ export class App {
       userId: state.user.id,
       plan: 'annual',
       status: 'active',
-      expiresAt: new Date(state.now() + 365 * 86_400_000).toISOString(),
+      expiresAt: new Date(state.now() + 365 * DAY).toISOString(),
       trialUsed: true,
     };
     await this.page.context().setStorageState(signedInStorage(this.server));

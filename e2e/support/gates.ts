@@ -1,9 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+import { button, heading } from './locators';
 
 export async function enterBirthYear(page: Page, year: number | string = 1990) {
   await page.getByLabel('Year of birth').fill(String(year));

@@ -1,8 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { button } from './gates';
-
-export const field = (within: Page | Locator, name: string) =>
-  within.getByRole('textbox', { name, exact: true });
+import { button, field } from './locators';
 
 export async function fill(within: Page | Locator, values: Record<string, string>) {
   for (const [name, text] of Object.entries(values)) await field(within, name).fill(text);

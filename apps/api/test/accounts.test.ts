@@ -1,10 +1,9 @@
+import { DAY } from '@recovery/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { sessions } from '../src/auth/schema';
 import { clientFor, formWith, localReceipt, newEmail, newMember, PASSWORD, pdf } from './client';
 import { startTestServer } from './server';
-
-const DAY = 86_400_000;
 
 let server, call;
 beforeAll(async () => {

@@ -1,4 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { DAY } from '@recovery/core';
 import { jwtVerify } from 'jose';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { newAuthority } from './apple-authority';
@@ -6,7 +7,6 @@ import { newMember } from './client';
 import { startTestServer } from './server';
 import { privatePem, startVendor } from './vendor-server';
 
-const DAY = 86_400_000;
 const bundleId = 'app.example.recovery';
 const inDays = (days) => Date.now() + days * DAY;
 

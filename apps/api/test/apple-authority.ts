@@ -1,9 +1,10 @@
 import 'reflect-metadata';
 import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
+import { DAY } from '@recovery/core';
 import { SignJWT } from 'jose';
 
 const curve = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
-const YEAR = 365 * 86_400_000;
+const YEAR = 365 * DAY;
 
 async function issue(name, issuer, { ca, mark, notAfter = Date.now() + YEAR }) {
   const keys = await crypto.subtle.generateKey(curve, false, ['sign', 'verify']);

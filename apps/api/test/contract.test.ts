@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ATTACHMENT_BYTES, routes } from '@recovery/contract';
+import { DAY } from '@recovery/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startStandIn } from '../src/stand-in';
 import { days, poorMorning } from './ask-days';
 import { clientFor, formWith, localReceipt, newEmail, newMember, PASSWORD, pdf } from './client';
 import { startTestServer } from './server';
 
-const DAY = 86_400_000;
 const daysLeft = ({ expiresAt }) => Math.round((Date.parse(expiresAt) - Date.now()) / DAY);
 
 const photos = {

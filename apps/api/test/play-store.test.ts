@@ -1,4 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { DAY } from '@recovery/core';
 import express from 'express';
 import { jwtVerify } from 'jose';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
@@ -7,7 +8,7 @@ import { startTestServer } from './server';
 import { privatePem, startVendor } from './vendor-server';
 
 const purchases = '/androidpublisher/v3/applications/app.example.recovery/purchases';
-const expiryTime = new Date(Date.now() + 7 * 86_400_000).toISOString();
+const expiryTime = new Date(Date.now() + 7 * DAY).toISOString();
 const subscriptions = new Map();
 
 /** Google's token exchange and the two Play calls, as their reference describes them. */

@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { localTerm, type Entitlement, type Plan, type Receipt } from '@recovery/contract';
+import { DAY } from '@recovery/core';
 import { eq, sql } from 'drizzle-orm';
 import { withAccountLocked } from '../account/user';
 import { batchedReads } from '../db/batched-reads';
@@ -13,7 +14,7 @@ import { AppStore } from './stores/app-store';
 import { PlayStore } from './stores/play-store';
 import { invalidReceipt, type Statement } from './stores/store';
 
-const RECHECK_MS = 86_400_000;
+const RECHECK_MS = DAY;
 
 /** A day old, or past an expiry at which it may have renewed. An ended one waits for a receipt. */
 function isStale({ status, statedAt, expiresAt }: Purchase, nowMs: number): boolean {

@@ -1,10 +1,10 @@
+import { HOUR, MINUTE } from '@recovery/core';
 import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { onForeground } from '@/platform/clock';
 
 /** Keeps the request and its schemas from competing with the first screen. */
 const launchQuietMs = 1500;
-const HOUR_MS = 3_600_000;
 
 /**
  * Runs `check` after launch, hourly, on reconnecting and on each return to the app. An `urgent`
@@ -20,9 +20,9 @@ export function useServerCheck(
     queryKey,
     queryFn: ({ signal }) => check(signal).then(() => true),
     enabled: urgent || settled,
-    staleTime: 60_000,
+    staleTime: MINUTE,
     gcTime: 0,
-    refetchInterval: HOUR_MS,
+    refetchInterval: HOUR,
     refetchOnReconnect: 'always',
   });
   const { refetch } = query;
