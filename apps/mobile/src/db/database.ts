@@ -15,7 +15,7 @@ export interface Connection {
 /** What a database and a transaction have in common. */
 export type Queries = Pick<
   SqliteRemoteDatabase,
-  'select' | 'selectDistinct' | 'insert' | 'update' | 'delete' | 'run' | 'values'
+  'select' | 'insert' | 'update' | 'delete' | 'run' | 'values'
 >;
 
 export interface Database extends Queries {

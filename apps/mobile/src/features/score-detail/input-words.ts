@@ -10,9 +10,12 @@ export const recoveryInputs: readonly RecoveryInput[] = ['hrv', 'rhr', 'sleep', 
 
 export const statusWords = { usual: 'Usual', above: 'Above usual', below: 'Below usual' } as const;
 
+/** "Calibrating 5/14". */
+export const calibratingLabel = (count: number) => `Calibrating ${count}/${CALIBRATION_DAYS}`;
+
 /** Stands in for usual, above or below until a reading's baseline has enough days. */
 export const calibratingStatus = ({ validDays }: Comparison) =>
-  validDays < CALIBRATION_DAYS ? `Calibrating ${validDays}/${CALIBRATION_DAYS}` : undefined;
+  validDays < CALIBRATION_DAYS ? calibratingLabel(validDays) : undefined;
 
 /** Such a reading is its own median, which compares it with nothing. */
 export const isFirstReading = ({ validDays }: Comparison) => validDays === 1;

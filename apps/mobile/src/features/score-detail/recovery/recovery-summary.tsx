@@ -7,8 +7,9 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useNow } from '@/platform/clock';
 import { flexible, useLayout } from '@/theme';
+import { calibratingLabel } from '../input-words';
 import { RecoveryRing } from './recovery-ring';
-import { calibratingLabel, recoveryReason, recoveryVerdict } from './recovery-words';
+import { recoveryReason, recoveryVerdict } from './recovery-words';
 
 /** The ring, with what it means and why. */
 export function RecoverySummary({ score, label }: { score: DayScore; label?: ReactNode }) {
@@ -21,7 +22,7 @@ export function RecoverySummary({ score, label }: { score: DayScore; label?: Rea
         {label}
         <Text variant="figure">{recoveryVerdict(score, now)}</Text>
         {score.calibrating && score.recovery !== null && (
-          <Badge label={calibratingLabel(score.validDays)} />
+          <Badge label={`${calibratingLabel(score.validDays)} days`} />
         )}
         <Text variant="caption">{recoveryReason(score)}</Text>
       </Column>

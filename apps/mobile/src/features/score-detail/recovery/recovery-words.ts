@@ -1,4 +1,4 @@
-import { CALIBRATION_DAYS, recoveryBand, type DayScore, type RecoveryBand } from '@recovery/core';
+import { type DayScore, type RecoveryBand, recoveryBand } from '@recovery/core';
 
 import { formatList, measures } from '@recovery/core/format';
 import { isUnderWay } from '../detail-props';
@@ -27,8 +27,6 @@ export const bands = {
     ring: 'ringLow',
   },
 } as const satisfies Record<RecoveryBand, object>;
-
-export const calibratingLabel = (days: number) => `Calibrating ${days}/${CALIBRATION_DAYS} days`;
 
 /** Advice while the day is under way, and afterwards a description. */
 export function recoveryVerdict(score: DayScore, now: number): string {

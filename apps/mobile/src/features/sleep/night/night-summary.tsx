@@ -13,6 +13,7 @@ import { Hero } from '@/components/hero';
 import { Row } from '@/components/row';
 import { StatRow } from '@/components/stat-row';
 import { Text } from '@/components/text';
+import { calibratingLabel, isFirstReading } from '@/features/score-detail/input-words';
 import type { ScoredView } from '../use-sleep-view';
 
 function againstUsual(
@@ -20,7 +21,7 @@ function againstUsual(
   { asleep, kind }: Night,
 ): string {
   if (usualSleepMin === null) return 'Your usual starts with your first night';
-  if (inputs.sleep?.validDays === 1 && correction?.kind !== 'awake') {
+  if (inputs.sleep && isFirstReading(inputs.sleep) && correction?.kind !== 'awake') {
     return kind === 'measured'
       ? 'Your usual starts with this night'
       : 'No usual yet for nights like this';
@@ -59,7 +60,7 @@ export function NightHero({ score, night, aside }: HeroProps) {
         <Text color="textSecondary">{againstUsual(score, night)}</Text>
       </Column>
       {estimated && <Badge label="Estimated from time in bed" />}
-      {calibrating && <Badge label={`Calibrating ${nights}/${CALIBRATION_DAYS} nights`} />}
+      {calibrating && <Badge label={`${calibratingLabel(nights)} nights`} />}
     </Column>
   );
 }
