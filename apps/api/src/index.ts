@@ -1,3 +1,3 @@
 export { openDatabase } from './db/database';
 export { startServer } from './server';
-export { readSettings, SetupError } from './settings';
+export { readSettings } from './settings';

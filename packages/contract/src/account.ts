@@ -19,4 +19,3 @@ export const accountChange = z.strictObject({
   aiConsent: z.optional(z.boolean()),
   units: z.optional(units),
 });
-export type AccountChange = z.infer<typeof accountChange>;

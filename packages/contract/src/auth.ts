@@ -3,7 +3,7 @@ import { user } from './account';
 import { AGE_MESSAGES, PASSWORD_LENGTH } from './rules';
 
 const notAnEmail = 'Enter an email address, such as name@example.com.';
-export const email = z.pipe(
+const email = z.pipe(
   z.string(notAnEmail).check(z.trim(), z.toLowerCase(), z.maxLength(254, notAnEmail)),
   z.email(notAnEmail),
 );
@@ -37,7 +37,6 @@ export const googleRequest = z.object({ idToken: token(8192), birthYear });
 export type GoogleRequest = z.infer<typeof googleRequest>;
 
 export const refreshRequest = z.object({ refreshToken: token(512) });
-export type RefreshRequest = z.infer<typeof refreshRequest>;
 
 export const session = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
 export type Session = z.infer<typeof session>;

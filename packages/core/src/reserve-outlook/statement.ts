@@ -3,7 +3,7 @@ import type { DayScore, ReserveEvent, ScoredHour } from '../model/day-score';
 import { USUAL_STRESS } from '../stress/stress';
 
 /** One spread above a usual hour. */
-export const STRESSFUL_FROM = 2 * USUAL_STRESS;
+const STRESSFUL_FROM = 2 * USUAL_STRESS;
 const GREATEST_SMALL_ACTIVITY = 3;
 
 export const isStressful = ({ stress }: ScoredHour): boolean =>

@@ -6,7 +6,7 @@ import { dayOfDate } from '../time/dates';
 import { MINUTE } from '../time/units';
 import { type CurvePoint, hasReserve, levelAt, reserveCurve } from './curve';
 
-export const FEWEST_USUAL_DAYS = 5;
+const FEWEST_USUAL_DAYS = 5;
 const STEP = 30 * MINUTE;
 
 /** The median level at a time of day, and the range of the middle half of days. */
