@@ -11,14 +11,16 @@ interface Props extends Omit<ComponentProps<typeof Screen>, 'back' | 'subtitle'>
   day: ReturnType<typeof useViewedDay>;
   /** The stepper, which is the top of what scrolls. */
   topRef?: Ref<View>;
+  /** Shows the day even before there is any health data, in place of the offer to add some. */
+  evenWithoutData?: boolean;
 }
 
-/** The frame of a screen about one day. Its children show once there is any health data. */
-export function DayScreen({ day, topRef, children, ...screen }: Props) {
+/** The frame of a screen about one day. */
+export function DayScreen({ day, topRef, evenWithoutData, children, ...screen }: Props) {
   const { hasData, sample } = useHealthStatus();
   return (
     <Screen {...screen} back subtitle={sample ? 'Sample data' : undefined}>
-      {hasData ? (
+      {hasData || evenWithoutData ? (
         <>
           <View ref={topRef}>
             <DayStepper {...day} />

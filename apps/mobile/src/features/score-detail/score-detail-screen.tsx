@@ -43,7 +43,7 @@ function DetailScreen({ title, Body, date, hour }: Detail & Link) {
   const calendar = useCalendar();
   const now = useNow();
   return (
-    <DayScreen title={title} day={day} width="dashboard">
+    <DayScreen title={title} day={day} width="dashboard" evenWithoutData>
       <QueryState query={query} empty={<EmptyDay />}>
         {(data) => (
           <Body
