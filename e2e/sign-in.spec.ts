@@ -97,7 +97,7 @@ test('two accounts on one device keep their own data', async ({ app, page, realS
   await enterBirthYear(page);
   await submitCredentials(page, 'Sign in', { email: 'first@example.com' });
   await expect(heading(page, 'Sign in')).toBeHidden();
-  await page.goto('/settings');
+  await page.goto(`${realServer.url}/settings`);
   await expect(maxHeartRateRow(page)).toContainText('201');
 });
 
