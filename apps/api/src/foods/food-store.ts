@@ -7,7 +7,7 @@ import { queryWords } from './search/rank';
 import { namedWords, slipsAllowed, slipsBetween } from './search/words';
 import { STARTER_FOODS } from './starter/starter-foods';
 
-const CANDIDATES = 150;
+const CANDIDATES = 100;
 const SHORTEST_PREFIX = 3;
 /** Crowd-sourced names hold typos too, so a known word is still corrected to a far commoner one. */
 const COMMONER_BY = 10;
