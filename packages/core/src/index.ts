@@ -5,7 +5,7 @@ export {
   INSIGHT_GROUP_DAYS,
 } from './insights/factor-insights';
 export { groupBy } from './maths/group';
-export { clamp, mean, median, round, sum } from './maths/numbers';
+export { clamp, mean, median, round, sum, sumOfSquares } from './maths/numbers';
 export * from './model/day-digest';
 export type * from './model/day-score';
 export type * from './model/member';

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { StoredValue } from './account-storage';
 import { ApiError } from './api/api-error';
+import { backoffMs } from './backoff';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 5 * 60_000;
@@ -64,7 +65,7 @@ export class DurableQueue {
       const done = await this.pass(worker, stopped, refusedToo).catch(() => false);
       this.failures = done ? 0 : this.failures + 1;
       if (done || stopped.aborted) return;
-      const wait = Math.min(FIRST_WAIT_MS * 2 ** (this.failures - 1), LONGEST_WAIT_MS);
+      const wait = backoffMs(this.failures, FIRST_WAIT_MS, LONGEST_WAIT_MS);
       this.timer = setTimeout(() => void this.drain(), wait);
     });
   }

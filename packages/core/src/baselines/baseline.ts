@@ -1,4 +1,5 @@
 import { medianOfSorted } from '../maths/numbers';
+import type { Baseline } from '../model/day-score';
 
 export const BASELINE_DAYS = 30;
 /** The valid days that a baseline needs before scores stop calibrating. */
@@ -6,15 +7,6 @@ export const CALIBRATION_DAYS = 14;
 
 /** Scales a MAD to the standard deviation of a normal distribution. */
 const MAD_TO_SD = 1.4826;
-
-export interface Baseline {
-  usual: number;
-  mad: number;
-  floored: boolean;
-  spread: number;
-  lowest: number;
-  highest: number;
-}
 
 /** Walks outward from the median, which meets the deviations in ascending order. */
 function medianDeviation(sorted: ArrayLike<number>, middle: number): number {

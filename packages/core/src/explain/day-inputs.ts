@@ -1,8 +1,8 @@
-import { type Baseline, baselineOf, zOf } from '../baselines/baseline';
+import { baselineOf, zOf } from '../baselines/baseline';
 import { statusOf } from '../baselines/day-baselines';
 import { MAD_FLOORS } from '../baselines/series';
 import { mean } from '../maths/numbers';
-import type { Comparison, DayScore, HourlyBaseline } from '../model/day-score';
+import type { Baseline, Comparison, DayScore, HourlyBaseline } from '../model/day-score';
 
 // Strain and stress are not sums of daily inputs, as recovery is. These put what they are made
 // from in the same form, for showing. No score depends on them.

@@ -1,4 +1,4 @@
-import { mean, sum } from '../maths/numbers';
+import { mean, sumOfSquares } from '../maths/numbers';
 
 /**
  * How often chance alone puts two groups' means at least this far apart: Welch's two-sided t-test.
@@ -12,8 +12,7 @@ export function chanceOfGap(first: number[], second: number[], leastSpread: numb
 }
 
 function squaredError(values: number[], leastSpread: number): number {
-  const centre = mean(values);
-  const variance = sum(values.map((value) => (value - centre) ** 2)) / (values.length - 1);
+  const variance = sumOfSquares(values) / (values.length - 1);
   return Math.max(variance, leastSpread ** 2) / values.length;
 }
 

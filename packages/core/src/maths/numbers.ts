@@ -14,6 +14,12 @@ export function sum(values: ArrayLike<number>): number {
 
 export const mean = (values: ArrayLike<number>): number => sum(values) / values.length;
 
+/** The sum of squared distances from the mean, which a variance divides. */
+export function sumOfSquares(values: readonly number[]): number {
+  const centre = mean(values);
+  return sum(values.map((value) => (value - centre) ** 2));
+}
+
 export function medianOfSorted(sorted: ArrayLike<number>): number {
   const { length } = sorted;
   return (sorted[(length - 1) >> 1]! + sorted[length >> 1]!) / 2;

@@ -26,13 +26,10 @@ export interface Series {
   method?: HrvMethod;
 }
 
-/** A day's value against its series' baseline over the 30 days ending with that day. */
-export interface Comparison extends Series {
-  today: number;
+/** What is usual for a series. */
+export interface Baseline {
   /** The median. */
   usual: number;
-  z: number;
-  status: 'usual' | 'above' | 'below';
   /** The MAD used in z, after any floor. */
   mad: number;
   floored: boolean;
@@ -40,6 +37,13 @@ export interface Comparison extends Series {
   spread: number;
   lowest: number;
   highest: number;
+}
+
+/** A day's value against its series' baseline over the 30 days ending with that day. */
+export interface Comparison extends Series, Baseline {
+  today: number;
+  z: number;
+  status: 'usual' | 'above' | 'below';
   validDays: number;
 }
 
@@ -118,13 +122,7 @@ export interface ScoredHour {
 }
 
 /** The usual calm hour of the 30 days before. */
-export interface HourlyBaseline {
-  usual: number;
-  mad: number;
-  floored: boolean;
-  spread: number;
-  lowest: number;
-  highest: number;
+export interface HourlyBaseline extends Baseline {
   hours: number;
 }
 

@@ -1,7 +1,7 @@
-import { type Baseline, BASELINE_DAYS, baselineOf } from '../baselines/baseline';
+import { BASELINE_DAYS, baselineOf } from '../baselines/baseline';
 import { median, round } from '../maths/numbers';
 import type { DayDigest, NightDigest } from '../model/day-digest';
-import type { NightKind } from '../model/day-score';
+import type { Baseline, NightKind } from '../model/day-score';
 import { unwrapClock } from '../sleep/consistency';
 import { DEBT_NIGHTS, usualByKind } from '../sleep/debt';
 import { MINUTE, wrapClock } from '../time/units';

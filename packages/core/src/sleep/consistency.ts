@@ -1,4 +1,4 @@
-import { mean, round } from '../maths/numbers';
+import { round, sumOfSquares } from '../maths/numbers';
 import { MINUTES_PER_DAY } from '../time/units';
 
 const FEWEST_NIGHTS = 3;
@@ -22,8 +22,6 @@ export function unwrapClock(minutes: readonly number[]): number[] {
 /** From 0 to 100, for the clock minutes of a week's bedtimes. */
 export function bedtimeConsistency(bedClocks: readonly number[]): number | null {
   if (bedClocks.length < FEWEST_NIGHTS) return null;
-  const bedtimes = unwrapClock(bedClocks);
-  const centre = mean(bedtimes);
-  const deviation = Math.sqrt(mean(bedtimes.map((bedtime) => (bedtime - centre) ** 2)));
+  const deviation = Math.sqrt(sumOfSquares(unwrapClock(bedClocks)) / bedClocks.length);
   return round(100 - Math.min(100, deviation / MINUTES_PER_POINT));
 }

@@ -1,5 +1,5 @@
 import type { DailyAggregates } from '@recovery/contract';
-import { mean, shiftDate, sum } from '@recovery/core';
+import { mean, shiftDate, sumOfSquares } from '@recovery/core';
 import { deviationOf, formatList, plural, withUnit } from '@recovery/core/format';
 import { type Draft, paragraph, plainly } from '../answerer';
 import type { Days } from './days';
@@ -26,8 +26,7 @@ const averageLabel = (days: Days, span: DailyAggregates[], name: MetricName) =>
   days.label(`${metrics[name].title}, ${span.length}-day average`, span.at(-1)!.date);
 
 function varianceOfMean(values: number[]): number {
-  const centre = mean(values);
-  return sum(values.map((value) => (value - centre) ** 2)) / (values.length - 1) / values.length;
+  return sumOfSquares(values) / (values.length - 1) / values.length;
 }
 
 /** Sets the later half against the earlier. A gap within two standard errors is not a trend. */

@@ -1,6 +1,7 @@
 import { MINUTE } from '@recovery/core';
 import pLimit from 'p-limit';
 import type { Database } from '@/db/database';
+import { backoffMs } from '@/platform/backoff';
 import type { HealthSource } from '@/platform/health/health-source';
 import type { ScoreKeeper } from './score-keeper';
 import { describeSyncFailure, syncHealth, type SyncSteps } from './sync';
@@ -62,7 +63,7 @@ export function createRefresher(
     const syncProblem = await sync().then(() => null, describeSyncFailure);
     failures = syncProblem ? failures + 1 : 0;
     if (syncProblem && !stopped) {
-      retry = setTimeout(refresh, Math.min(longestRetryMs, firstRetryMs * 2 ** (failures - 1)));
+      retry = setTimeout(refresh, backoffMs(failures, firstRetryMs, longestRetryMs));
     }
     await score().finally(() => setState({ syncing: false, syncProblem }));
   }
